@@ -1,0 +1,46 @@
+/** Packages that ship ES modules or Flow, and so need Babel. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'react-error-boundary',
+  'immer',
+  'd3-polygon',
+  'p-timeout',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+function createScreenProject(platform, testMatch) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
+    testMatch,
+  };
+}
+
+// A `.test.ts` file runs in plain Node. A `.test.tsx` file runs under a React Native preset.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+    },
+    createScreenProject('ios', ['<rootDir>/test/**/*.test.tsx']),
+    createScreenProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
+  ],
+};
