@@ -1,0 +1,32 @@
+import type { PriceLine } from '@/types/price';
+import type { Formatter } from '@/utils/createFormatter';
+import { formatCount } from '@/utils/formatCount';
+import { getUnitSymbol, TOTAL_VOLUME_DECIMAL_COUNTS } from '@/utils/units';
+
+/**
+ * Returns the calculation behind `line`, such as "20.0 m³ × €30.00", or an empty string when it has
+ * none. `formatter` must have the unit system and currency that `line` was priced in.
+ */
+export function describePriceLine(line: PriceLine, formatter: Formatter): string {
+  const { kind, quantity = 0, unitPrice = 0, floorCount = 0 } = line;
+  const { formatNumber, unitSystem } = formatter;
+  const rate = formatter.formatRate(unitPrice);
+  const volumeNumber = formatNumber(quantity, TOTAL_VOLUME_DECIMAL_COUNTS[unitSystem]);
+  const volume = `${volumeNumber} ${getUnitSymbol('volume', unitSystem)}`;
+
+  switch (kind) {
+    case 'moving':
+    case 'packing':
+      return `${volume} × ${rate}`;
+    case 'stairs':
+      return `${volume} × ${rate} × ${formatCount(floorCount, 'floor')}`;
+    case 'distance':
+      return `${formatNumber(quantity)} ${getUnitSymbol('distance', unitSystem)} × ${rate}`;
+    case 'extra':
+      return `${formatNumber(quantity)} × ${rate}`;
+    case 'discount':
+      return formatter.formatPercent(quantity);
+    case 'minimum':
+      return '';
+  }
+}

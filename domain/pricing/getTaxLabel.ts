@@ -1,0 +1,3 @@
+export function getTaxLabel(taxName: string): string {
+  return taxName.trim() || 'Tax';
+}
