@@ -1,10 +1,17 @@
 import type { ComponentType } from 'react';
+import * as z from 'zod/mini';
 
 export type ScanInstruction =
   'normal' | 'moveCloseToWall' | 'moveAwayFromWall' | 'slowDown' | 'lowTexture' | 'tooDark';
 
-export type ScanFailure =
-  'trackingLost' | 'interrupted' | 'deviceTooHot' | 'roomTooLarge' | 'internalError';
+export const scanFailureSchema = z.enum([
+  'trackingLost',
+  'interrupted',
+  'deviceTooHot',
+  'roomTooLarge',
+  'internalError',
+]);
+export type ScanFailure = z.infer<typeof scanFailureSchema>;
 
 export type ScanEvent =
   /** `capturedRoom` is parsed RoomPlan JSON of the room so far. */
@@ -17,6 +24,7 @@ export interface RoomScanner {
   isSupported(): boolean;
   /** The camera and live reconstruction. Mount a new one for each scan. */
   LiveView: ComponentType;
+  /** Discards any earlier capture and starts a new one. */
   start(): Promise<void>;
   /** Resolves to parsed RoomPlan JSON, and rejects when nothing was captured. */
   finish(): Promise<unknown>;
