@@ -1,0 +1,36 @@
+import { ROOM_TYPES } from '@/data/roomTypes';
+import { MAX_LENGTHS } from '@/types/limits';
+import type { Room, RoomType } from '@/types/room';
+
+/** Returns `baseName`, or else `baseName` with the lowest number from 2 that no room has. */
+export function createRoomName(baseName: string, rooms: Pick<Room, 'name'>[]): string {
+  const usedNames = new Set(rooms.map((room) => room.name));
+  let name = baseName;
+  for (let number = 2; usedNames.has(name); number += 1) {
+    const suffix = ` ${number}`;
+    name = baseName.slice(0, MAX_LENGTHS.name - suffix.length) + suffix;
+  }
+  return name;
+}
+
+export function createDefaultRoomName(type: RoomType, rooms: Pick<Room, 'name'>[]): string {
+  return createRoomName(type === 'other' ? 'Room' : ROOM_TYPES[type].label, rooms);
+}
+
+/** Returns an empty manual room whose default name differs from those of `existingRooms`. */
+export function createRoom(id: string, type: RoomType, existingRooms: Room[]): Room {
+  return {
+    id,
+    name: createDefaultRoomName(type, existingRooms),
+    type,
+    source: 'manual',
+    floorAreaM2: null,
+    ceilingHeightM: null,
+    isPartialScan: false,
+    floorPlan: null,
+    boxesSmall: 0,
+    boxesMedium: 0,
+    boxesLarge: 0,
+    items: [],
+  };
+}
