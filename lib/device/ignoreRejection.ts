@@ -1,0 +1,4 @@
+/** For an optional effect, such as a vibration, whose failure the user can do nothing about. */
+export function ignoreRejection(promise: Promise<unknown>): void {
+  promise.catch(() => undefined);
+}
