@@ -1,9 +1,11 @@
-import type { Entitlement } from './billing';
+import * as z from 'zod/mini';
+
+import { entitlementSchema } from './billing';
 import type { Job, JobSummary, QuoteReference } from './job';
-import type { RateCard } from './price';
+import { rateCardSchema } from './price';
 import type { QuoteSnapshot, Signature } from './quote';
-import type { BoxSizes } from './room';
-import type { Settings } from './settings';
+import { boxSizesSchema } from './room';
+import { settingsSchema } from './settings';
 
 /** `newer`: written by a later release. `readFailed`: the storage rejected the read. */
 export type UnreadableReason = 'invalid' | 'newer' | 'readFailed';
@@ -13,20 +15,29 @@ export type ReadResult<Value> =
   | { status: 'missing' }
   | { status: 'unreadable'; reason: UnreadableReason };
 
-/** The documents that exist once per installation. */
-export interface Tables {
-  settings: Settings;
-  rateCards: RateCard[];
-  boxSizes: BoxSizes;
-  entitlement: Entitlement;
-}
+const tablesSchema = z.object({
+  settings: settingsSchema,
+  rateCards: z.array(rateCardSchema).check(z.minLength(1)),
+  boxSizes: boxSizesSchema,
+  entitlement: entitlementSchema,
+  /** Kept apart from `settings`, so that losing or replacing the settings repeats no number. */
+  lastQuoteNumber: z.int().check(z.gte(0)),
+});
 
+/** The documents that exist once per installation. */
+export type Tables = z.infer<typeof tablesSchema>;
 export type TableName = keyof Tables;
+
+export const TABLE_SCHEMAS: { [Name in TableName]: z.ZodMiniType<Tables[Name]> } =
+  tablesSchema.shape;
+export const TABLE_NAMES = z.keyof(tablesSchema).options;
 
 /** Reads never reject, apart from `listJobIds`. A write resolves once the value is stored. */
 export interface Repository {
   readTable<Name extends TableName>(name: Name): Promise<ReadResult<Tables[Name]>>;
   writeTable<Name extends TableName>(name: Name, value: Tables[Name]): Promise<void>;
+  /** Copies the stored text of a table to a key that the app never reads or removes. */
+  archiveTable(name: TableName, archiveId: string): Promise<void>;
 
   /** Newest first. */
   listJobIds(): Promise<string[]>;

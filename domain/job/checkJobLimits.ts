@@ -1,0 +1,57 @@
+import type { Job } from '@/types/job';
+import { JOB_LIMITS } from '@/types/limits';
+import type { Room } from '@/types/room';
+import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
+
+import { countBoxes } from '../inventory/boxes';
+
+interface JobLimit {
+  max: number;
+  measure(job: Job): number;
+  message: string;
+}
+
+function sumOverRooms(job: Job, measure: (room: Room) => number): number {
+  return job.rooms.reduce((sum, room) => sum + measure(room), 0);
+}
+
+/** Switched-off items count, so that switching one on is never refused. */
+function countListedPieces(room: Room): number {
+  return room.items.reduce((sum, item) => sum + item.qty, countBoxes(room));
+}
+
+/** Returns the UTF-8 size of `job` without its ticks. */
+export function measureJobBytes(job: Job): number {
+  return countUtf8Bytes(JSON.stringify({ ...job, ticks: {} }));
+}
+
+function createCountLimit(max: number, pluralNoun: string, measure: JobLimit['measure']): JobLimit {
+  const message = `A job can have up to ${max.toLocaleString('en-GB')} ${pluralNoun}.`;
+  return { max, measure, message };
+}
+
+const LIMITS: JobLimit[] = [
+  createCountLimit(JOB_LIMITS.roomCount, 'rooms', (job) => job.rooms.length),
+  createCountLimit(JOB_LIMITS.itemRowCount, 'item rows', (job) =>
+    sumOverRooms(job, (room) => room.items.length),
+  ),
+  createCountLimit(JOB_LIMITS.pieceCount, 'pieces', (job) => sumOverRooms(job, countListedPieces)),
+  createCountLimit(JOB_LIMITS.extraChargeCount, 'extra charges', (job) => job.extraCharges.length),
+  {
+    max: JOB_LIMITS.sizeBytes,
+    measure: measureJobBytes,
+    message: `A job can hold up to ${JOB_LIMITS.sizeBytes / 1000} KB. Shorten its notes or split it into two jobs.`,
+  },
+];
+
+/**
+ * Returns the user's message for the first limit that `job` exceeds, or null. A limit that
+ * `previousJob` already exceeded by as much is ignored, so an oversized job can be reduced.
+ */
+export function checkJobLimits(job: Job, previousJob?: Job): string | null {
+  const exceededLimit = LIMITS.find(({ max, measure }) => {
+    const value = measure(job);
+    return value > max && (!previousJob || value > measure(previousJob));
+  });
+  return exceededLimit?.message ?? null;
+}

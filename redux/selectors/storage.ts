@@ -1,0 +1,16 @@
+import type { SaveStatus } from '../persistence/createWriteQueue';
+import type { StartupStatus, UnreadableTables } from '../slices/storage';
+import type { RootState } from '../types';
+
+export function selectStartupStatus({ storage }: RootState): StartupStatus {
+  return storage.startupStatus === 'idle' ? 'loading' : storage.startupStatus;
+}
+
+export function selectSaveStatus(state: RootState): SaveStatus {
+  return state.storage.saveStatus;
+}
+
+/** Changes to these tables stay in memory until `replaceUnreadableTables` is dispatched. */
+export function selectUnreadableTables(state: RootState): UnreadableTables {
+  return state.storage.unreadableTables;
+}

@@ -1,0 +1,39 @@
+import { EXAMPLE_RATE_CARD } from '@/data/defaults';
+import type { Entitlement } from '@/types/billing';
+import type { RateCard } from '@/types/price';
+import type { BoxSizes } from '@/types/room';
+import type { Settings } from '@/types/settings';
+
+import type { RootState } from '../types';
+
+export function selectSettings(state: RootState): Settings {
+  return state.tables.settings;
+}
+
+export function selectBoxSizes(state: RootState): BoxSizes {
+  return state.tables.boxSizes;
+}
+
+export function selectEntitlement(state: RootState): Entitlement {
+  return state.tables.entitlement;
+}
+
+export function selectRateCards(state: RootState): RateCard[] {
+  return state.tables.rateCards;
+}
+
+export function selectDefaultRateCard(state: RootState): RateCard {
+  const rateCards = selectRateCards(state);
+  return rateCards.find((card) => card.isDefault) ?? rateCards[0] ?? EXAMPLE_RATE_CARD;
+}
+
+/** Returns the default card when no card has `rateCardId`. */
+export function selectRateCard(state: RootState, rateCardId: string): RateCard {
+  return (
+    selectRateCards(state).find((card) => card.id === rateCardId) ?? selectDefaultRateCard(state)
+  );
+}
+
+export function selectNextQuoteNumber({ tables }: RootState): number {
+  return Math.max(tables.settings.nextQuoteNumber, tables.lastQuoteNumber + 1);
+}

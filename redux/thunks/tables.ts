@@ -1,0 +1,63 @@
+import { createDefaultSettings } from '@/domain/settings/createDefaultSettings';
+import { TABLE_NAMES, type Tables } from '@/types/repository';
+
+import { selectUnreadableTables } from '../selectors/storage';
+import { selectNextQuoteNumber, selectSettings } from '../selectors/tables';
+import { setUnreadableTables, type UnreadableTables } from '../slices/storage';
+import { setTables, updateSettings } from '../slices/tables';
+import type { AppThunk } from '../types';
+import { attemptWrite, retrySaves } from './saves';
+
+/** Rejects when the storage fails a read. Defaults stand in for a missing or unreadable table. */
+export function loadTables(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { repository, locale, roomScanner, writeQueue }) => {
+    const reads = await Promise.all(
+      TABLE_NAMES.map(async (name) => ({ name, result: await repository.readTable(name) })),
+    );
+    const storedTables: Partial<Tables> = {};
+    const unreadableTables: UnreadableTables = {};
+    for (const { name, result } of reads) {
+      if (result.status === 'found') Object.assign(storedTables, { [name]: result.value });
+      if (result.status !== 'unreadable') continue;
+      if (result.reason === 'readFailed') throw new Error(`Read of table ${name} failed`);
+      unreadableTables[name] = result.reason;
+    }
+
+    dispatch(setUnreadableTables(unreadableTables));
+    dispatch(setTables({ settings: createDefaultSettings(locale), ...storedTables }));
+    dispatch(
+      updateSettings({
+        hasDepthSensor: roomScanner.isSupported(),
+        nextQuoteNumber: selectNextQuoteNumber(getState()),
+      }),
+    );
+
+    // On a fresh install this fixes the currency, so that a change of region does not alter it.
+    const settings = selectSettings(getState());
+    if (settings !== storedTables.settings && !unreadableTables.settings) {
+      writeQueue.enqueue('settings', () => repository.writeTable('settings', settings));
+    }
+  };
+}
+
+/**
+ * Archives the text of each unreadable table, then stores the value in use in its place. Dispatch
+ * it only after the user has confirmed. Resolves to true when all of them are stored.
+ */
+export function replaceUnreadableTables(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { repository, writeQueue, createId }) => {
+    const names = TABLE_NAMES.filter((name) => selectUnreadableTables(getState())[name]);
+    const isArchived = await dispatch(
+      attemptWrite(() =>
+        Promise.all(names.map((name) => repository.archiveTable(name, createId()))),
+      ),
+    );
+    if (!isArchived) return false;
+
+    dispatch(setUnreadableTables({}));
+    for (const name of names) {
+      writeQueue.enqueue(name, () => repository.writeTable(name, getState().tables[name]));
+    }
+    return dispatch(retrySaves());
+  };
+}
