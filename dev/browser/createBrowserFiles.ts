@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { addPageMargin } from '@/lib/pdf/addPageMargin';
+import { addPageMargin } from '@/lib/pdf/pageLayout';
 import type { AppFile } from '@/types/files';
 import type { Services } from '@/types/services';
 

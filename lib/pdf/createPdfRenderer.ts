@@ -7,7 +7,7 @@ import { PAGE_MARGIN_PT, PAGE_SIZES } from '@/data/paper';
 import type { AppFile, PdfRenderer, PdfRequest } from '@/types/files';
 
 import { getJobDirectory, prepareFile } from '../files/directories';
-import { addPageMargin } from './addPageMargin';
+import { addPageMargin } from './pageLayout';
 
 const RENDER_TIMEOUT_MS = 60_000;
 
