@@ -17,6 +17,11 @@ export function createDefaultRoomName(type: RoomType, rooms: Pick<Room, 'name'>[
   return createRoomName(type === 'other' ? 'Room' : ROOM_TYPES[type].label, rooms);
 }
 
+/** Returns true for a name such as "Bedroom" or "Bedroom 2" on a room of that type. */
+export function hasDefaultName({ name, type }: Pick<Room, 'name' | 'type'>): boolean {
+  return name.replace(/ \d+$/, '') === createDefaultRoomName(type, []);
+}
+
 /** Returns an empty manual room whose default name differs from those of `existingRooms`. */
 export function createRoom(id: string, type: RoomType, existingRooms: Room[]): Room {
   return {
