@@ -64,7 +64,9 @@ export function keepCustomPiece(fields: Omit<Piece, 'id'>): AppThunk<string | nu
       return null;
     }
     const id = createId();
-    dispatch(updateSettings({ customPieces: [{ ...getPieceFields(fields), id }, ...customPieces] }));
+    dispatch(
+      updateSettings({ customPieces: [{ ...getPieceFields(fields), id }, ...customPieces] }),
+    );
     return id;
   };
 }

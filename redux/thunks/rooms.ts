@@ -1,5 +1,10 @@
 import { copyRoom } from '@/domain/inventory/copyRoom';
-import { createDefaultRoomName, createRoom, createRoomName, hasDefaultName } from '@/domain/inventory/createRoom';
+import {
+  createDefaultRoomName,
+  createRoom,
+  createRoomName,
+  hasDefaultName,
+} from '@/domain/inventory/createRoom';
 import { estimateBoxes } from '@/domain/inventory/estimateBoxes';
 import type { RoomReference } from '@/types/job';
 import type { Room, RoomType } from '@/types/room';
@@ -68,7 +73,9 @@ export function duplicateRoom(reference: RoomReference): AppThunk<string | null>
     const room = selectRoom(getState(), reference);
     if (!room) return null;
 
-    const name = hasDefaultName(room) ? createDefaultRoomName(room.type, rooms) : createRoomName(room.name, rooms);
+    const name = hasDefaultName(room)
+      ? createDefaultRoomName(room.type, rooms)
+      : createRoomName(room.name, rooms);
     const copy = { ...copyRoom(room, createId), name };
     const isAdded = dispatch(
       editJob(reference.jobId, (job) => job.rooms.splice(rooms.indexOf(room) + 1, 0, copy)),
