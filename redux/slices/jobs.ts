@@ -62,7 +62,8 @@ export const jobsSlice = createSlice({
   initialState,
   reducers: {
     receiveJobIds(state, { payload }: PayloadAction<string[]>) {
-      listJobs(state, payload);
+      state.ids = payload;
+      state.entries = Object.fromEntries(payload.map((id) => [id, { id, status: 'loading' }]));
     },
 
     /** Fills only the entries that are still loading: any other entry is newer than the read. */

@@ -3,6 +3,7 @@ import { RANGES } from '@/types/limits';
 import type { QuoteSnapshot, Signature } from '@/types/quote';
 import type { TableName } from '@/types/repository';
 
+import { selectJob } from '../selectors/jobs';
 import {
   selectQuoteSummary,
   selectSignatureLoadStatus,
@@ -72,6 +73,7 @@ export function reserveQuoteNumber(): AppThunk<Promise<number | null>> {
 /** Resolves to true once `snapshot` is stored, and only then may its job reference it. */
 export function storeSnapshot(snapshot: QuoteSnapshot): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { repository }) => {
+    if (!selectJob(getState(), snapshot.jobId)) return false;
     const message = checkQuotedTables(getState());
     if (message) {
       dispatch(showToast({ message, tone: 'error' }));
@@ -89,7 +91,8 @@ export function storeSnapshot(snapshot: QuoteSnapshot): AppThunk<Promise<boolean
 
 /** Resolves to true once `signature` is stored, and only then may its job record the signing. */
 export function storeSignature(signature: Signature): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { repository }) => {
+  return async (dispatch, getState, { repository }) => {
+    if (!selectJob(getState(), signature.jobId)) return false;
     if (!(await dispatch(attemptWrite(() => repository.writeSignature(signature))))) return false;
     const { jobId, quoteId } = signature;
     dispatch(

@@ -20,14 +20,13 @@ export function loadApp(): AppThunk<Promise<void>> {
     let jobIds: string[];
     try {
       jobIds = await repository.listJobIds();
+      dispatch(receiveJobIds(jobIds));
+      await dispatch(loadSummaries(jobIds.slice(0, FIRST_SCREEN_JOB_COUNT)));
       await dispatch(loadTables());
     } catch {
       dispatch(setStartupStatus('failed'));
       return;
     }
-
-    dispatch(receiveJobIds(jobIds));
-    await dispatch(loadSummaries(jobIds.slice(0, FIRST_SCREEN_JOB_COUNT)));
     dispatch(setStartupStatus('ready'));
 
     await dispatch(loadSummaries(jobIds.slice(FIRST_SCREEN_JOB_COUNT)));
