@@ -18,8 +18,9 @@ const quotedItemSchema = z.pick(itemSchema, {
   handling: true,
   note: true,
 });
+export type QuotedItem = z.infer<typeof quotedItemSchema>;
 
-const quotedRoomSchema = z.extend(
+export const quotedRoomSchema = z.extend(
   z.pick(roomSchema, {
     name: true,
     floorAreaM2: true,
@@ -33,7 +34,7 @@ const quotedRoomSchema = z.extend(
 export type QuotedRoom = z.infer<typeof quotedRoomSchema>;
 
 /** Everything that a quote prints, apart from its number and dates. Crew notes are never part of it. */
-const quoteContentSchema = z.object({
+export const quoteContentSchema = z.object({
   job: z.pick(jobSchema, {
     customerName: true,
     phone: true,
@@ -81,3 +82,5 @@ export const signatureSchema = z.object({
   path: z.string().check(z.regex(/^[ML\d ,.-]+$/)),
 });
 export type Signature = z.infer<typeof signatureSchema>;
+
+export type SignatureDrawing = Pick<Signature, 'width' | 'height' | 'path'>;

@@ -1,7 +1,7 @@
 import type { Formatter } from '@/utils/createFormatter';
 import { toStoredUnits } from '@/utils/units';
 
-const UNIT_HEIGHT_M = 2.44;
+export const UNIT_HEIGHT_M = 2.44;
 /** The part of a unit that is left for goods when it has an aisle. */
 const USABLE_FRACTION_WITH_AISLE = 0.7;
 

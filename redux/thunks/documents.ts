@@ -1,0 +1,93 @@
+import { renderCrewSheetHtml } from '@/domain/documents/renderCrewSheetHtml';
+import type { Branding } from '@/domain/documents/renderDocument';
+import { renderQuoteHtml } from '@/domain/documents/renderQuoteHtml';
+import { renderStorageInventoryHtml } from '@/domain/documents/renderStorageInventoryHtml';
+import { getAccess } from '@/domain/entitlement/getAccess';
+import { getQuoteFileName } from '@/domain/quote/quoteNumber';
+import type { PdfRequest, PdfViewerProps } from '@/types/files';
+import type { QuoteReference } from '@/types/job';
+import type { RouteParameters } from '@/types/navigation';
+import { createFormatter } from '@/utils/createFormatter';
+import { toCalendarDate } from '@/utils/dates';
+
+import { selectJob } from '../selectors/jobs';
+import {
+  selectSignature,
+  selectSignatureLoadStatus,
+  selectSnapshot,
+} from '../selectors/quoteDocuments';
+import { selectBoxSizes, selectEntitlement, selectSettings } from '../selectors/tables';
+import { showToast } from '../slices/toast';
+import type { AppThunk } from '../types';
+import { openJob } from './jobs';
+import { loadQuote } from './quoteDocuments';
+
+const JOB_DOCUMENTS = {
+  crewSheet: { fileNamePrefix: 'Crew-sheet', renderHtml: renderCrewSheetHtml },
+  storageInventory: { fileNamePrefix: 'Storage-inventory', renderHtml: renderStorageInventoryHtml },
+};
+
+function loadBranding(): AppThunk<Promise<Branding>> {
+  return async (_dispatch, getState, { clock, files }) => {
+    const access = getAccess(selectEntitlement(getState()), clock.getNow());
+    const { logoFileName } = selectSettings(getState());
+    return {
+      logoBase64: access.printsLogo && logoFileName ? await files.readLogo(logoFileName) : null,
+      hasFooterLine: access.printsFooterLine,
+    };
+  };
+}
+
+function printHtml(request: PdfRequest): AppThunk<Promise<PdfViewerProps>> {
+  return async (_dispatch, _getState, { pdfRenderer }) => ({
+    file: await pdfRenderer.renderPdf(request),
+    html: request.html,
+    paperSize: request.paperSize,
+  });
+}
+
+/** Renders a revision from its snapshot. Rejects when the snapshot is unreadable or printing fails. */
+export function renderQuotePdf(reference: QuoteReference): AppThunk<Promise<PdfViewerProps>> {
+  return async (dispatch, getState) => {
+    const { jobId, quoteId } = reference;
+    await dispatch(openJob(jobId));
+    await dispatch(loadQuote(reference));
+    const snapshot = selectSnapshot(getState(), reference);
+    if (!snapshot) throw new Error(`Snapshot ${quoteId} of job ${jobId} is unreadable`);
+
+    if (selectSignatureLoadStatus(getState(), reference) === 'unreadable') {
+      const message = 'The signature could not be read, so this copy is unsigned.';
+      dispatch(showToast({ message, tone: 'error' }));
+    }
+    const signature = selectSignature(getState(), reference) ?? null;
+    const html = renderQuoteHtml(snapshot, signature, await dispatch(loadBranding()));
+    const { paperSize } = snapshot.content.settings;
+    return dispatch(printHtml({ html, paperSize, jobId, fileName: getQuoteFileName(snapshot) }));
+  };
+}
+
+/** Renders a document without prices. Rejects when the job is unreadable or printing fails. */
+export function renderJobPdf({
+  jobId,
+  document,
+}: RouteParameters['DocumentPreview']): AppThunk<Promise<PdfViewerProps>> {
+  return async (dispatch, getState, { clock, locale }) => {
+    await dispatch(openJob(jobId));
+    const job = selectJob(getState(), jobId);
+    if (!job) throw new Error(`Job ${jobId} is missing or unreadable`);
+
+    const settings = selectSettings(getState());
+    const today = toCalendarDate(clock.getNow());
+    const { fileNamePrefix, renderHtml } = JOB_DOCUMENTS[document];
+    const html = renderHtml({
+      job,
+      settings,
+      boxSizes: selectBoxSizes(getState()),
+      formatter: createFormatter({ ...settings, languageTag: locale.languageTag }),
+      branding: await dispatch(loadBranding()),
+      today,
+    });
+    const fileName = `${fileNamePrefix}-${job.moveDate ?? today}.pdf`;
+    return dispatch(printHtml({ html, paperSize: settings.paperSize, jobId, fileName }));
+  };
+}
