@@ -7,8 +7,3 @@ export const PAGE_SIZES: Record<PaperSize, { widthPt: number; heightPt: number }
 
 /** Document HTML sets no page margin. The PDF renderer adds this one on all four sides. */
 export const PAGE_MARGIN_PT = 40;
-
-/** Returns the width that a document is laid out at on a screen, in CSS pixels. */
-export function getPageWidthPx(paperSize: PaperSize): number {
-  return Math.ceil((PAGE_SIZES[paperSize].widthPt * 4) / 3);
-}

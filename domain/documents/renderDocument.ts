@@ -1,6 +1,5 @@
 import Mustache from 'mustache';
 
-import { getPageWidthPx, PAGE_SIZES } from '@/data/paper';
 import type { PrintedSettings } from '@/types/settings';
 
 import type { InventoryView } from './buildInventoryView';
@@ -48,8 +47,6 @@ export function renderDocument<View extends DocumentView>(
     ...view,
     ...branding,
     styles: STYLES,
-    pageWidthPx: getPageWidthPx(settings.paperSize),
-    pageHeightPt: PAGE_SIZES[settings.paperSize].heightPt,
     facts: omitEmpty(view.facts),
     notes: omitEmpty(view.notes),
     companyName: tidyText(settings.companyName),

@@ -2,12 +2,11 @@ export const LAYOUT_TEMPLATE = `<!DOCTYPE html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
-<meta name="viewport" content="width={{pageWidthPx}}">
 <meta name="format-detection" content="telephone=no, email=no, address=no, date=no">
 <title>{{title}}</title>
 <style>{{{styles}}}</style>
 </head>
-<body style="--page-height: {{pageHeightPt}}pt">{{>body}}</body>
+<body>{{>body}}</body>
 </html>`;
 
 export const QUOTE_TEMPLATE = `

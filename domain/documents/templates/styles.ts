@@ -1,7 +1,7 @@
 import { LIGHT_COLORS as COLORS } from '@/data/palette';
 import { PAGE_MARGIN_PT } from '@/data/paper';
 
-/** The page margin is absent on purpose: each platform's renderer applies it in its own way. */
+/** Sets no page margin: the PDF renderer and the viewer each add `PAGE_MARGIN_PT`. */
 export const STYLES = `
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 h1, h2, h3, p, body { margin: 0; }
@@ -106,10 +106,9 @@ h2 { font-size: 16pt; color: ${COLORS.header}; }
 .plan .window { stroke: ${COLORS.infoFill}; }
 
 @media screen {
-  .sheet {
-    min-height: var(--page-height);
-    padding: ${PAGE_MARGIN_PT}pt;
-    background: ${COLORS.surface};
+  .sheet + .sheet {
+    margin: ${PAGE_MARGIN_PT}pt -${PAGE_MARGIN_PT}pt 0;
+    padding: ${PAGE_MARGIN_PT}pt ${PAGE_MARGIN_PT}pt 0;
+    border-top: 20pt solid ${COLORS.border};
   }
-  .sheet + .sheet { border-top: 16pt solid ${COLORS.border}; }
 }`;
