@@ -1,0 +1,79 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastPill } from '@/components/common/ToastPill';
+import { SPACING } from '@/components/theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectSaveStatus } from '@/redux/selectors/storage';
+import { dismissToast, selectToast } from '@/redux/slices/toast';
+import { retrySaves } from '@/redux/thunks/saves';
+import { undoDeletion } from '@/redux/thunks/undoDeletion';
+
+const SHORT_DURATION_MS = 3000;
+/** For a toast that needs reading or offers Undo. */
+const LONG_DURATION_MS = 7000;
+
+/** The height of a header's title row. A toast below it leaves the back button in reach. */
+const HEADER_HEIGHT = 60;
+
+const SAVE_FAILURE_MESSAGE = 'Could not save, try again';
+
+export function ToastHost(): ReactNode {
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const toast = useAppSelector(selectToast);
+  const hasSaveFailed = useAppSelector((state) => selectSaveStatus(state) === 'failed');
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isLong = toast.deletion || toast.tone === 'error';
+    const timer = setTimeout(
+      () => dispatch(dismissToast()),
+      isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, dispatch]);
+
+  useEffect(() => {
+    if (hasSaveFailed) AccessibilityInfo.announceForAccessibility(SAVE_FAILURE_MESSAGE);
+  }, [hasSaveFailed]);
+
+  if (!toast && !hasSaveFailed) return null;
+  const deletion = toast?.deletion;
+
+  return (
+    <Portal>
+      <View style={[styles.host, { top: insets.top + HEADER_HEIGHT }]}>
+        {hasSaveFailed && (
+          <ToastPill
+            tone="danger"
+            message={SAVE_FAILURE_MESSAGE}
+            action={{ label: 'Retry', onPress: () => dispatch(retrySaves()) }}
+          />
+        )}
+        {toast && (
+          <ToastPill
+            key={toast.id}
+            tone={toast.tone === 'error' ? 'danger' : toast.tone}
+            message={toast.message}
+            action={deletion && { label: 'Undo', onPress: () => dispatch(undoDeletion(deletion)) }}
+          />
+        )}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

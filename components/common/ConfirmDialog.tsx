@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { createStyles, RADII, SPACING } from '@/components/theme';
+import type { IconName } from '@/types/icon';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  icon: IconName;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm(): void;
+  /** Also called for a tap outside the dialog and for Android's back button. */
+  onCancel(): void;
+}
+
+/** A confirmation that is open while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} size={56} />
+          <AppText role="heading" variant="title" align="center" style={styles.text}>
+            {title}
+          </AppText>
+          <AppText color="textSecondary" align="center" style={styles.text}>
+            {message}
+          </AppText>
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  dialog: {
+    width: '88%',
+    maxWidth: 380,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: RADII.lg,
+    backgroundColor: colors.surface,
+  },
+  // Paper adds the top margin to a dialog's first child.
+  content: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl, paddingTop: 0 },
+  text: { width: '100%' },
+  buttons: { width: '100%', gap: SPACING.sm, marginTop: SPACING.sm },
+}));

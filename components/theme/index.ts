@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './createStyles';
+export * from './scales';
+export * from './tones';
+export * from './typography';
+export * from './useColors';

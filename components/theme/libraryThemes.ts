@@ -1,0 +1,49 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import type { ThemeColors } from '@/data/palette';
+
+import { DARK_COLORS } from './colors';
+import { FONTS } from './typography';
+
+export function createPaperTheme(colors: ThemeColors): MD3Theme {
+  const baseTheme = colors === DARK_COLORS ? MD3DarkTheme : MD3LightTheme;
+
+  return {
+    ...baseTheme,
+    fonts: configureFonts({
+      config: { fontFamily: FONTS.semiBold, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      secondaryContainer: colors.primary,
+      onSecondaryContainer: colors.onPrimary,
+      background: colors.background,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.surface,
+      onSurfaceVariant: colors.textSecondary,
+      onSurfaceDisabled: colors.textSecondary,
+      outline: colors.border,
+      error: colors.danger,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+export function createNavigationTheme(colors: ThemeColors): Theme {
+  return {
+    ...DefaultTheme,
+    dark: colors === DARK_COLORS,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.header,
+      text: colors.onHeader,
+      border: colors.border,
+      notification: colors.accent,
+    },
+  };
+}

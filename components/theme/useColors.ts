@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import { LIGHT_COLORS, type ThemeColors } from '@/data/palette';
+
+export type ColorName = keyof ThemeColors;
+
+export const ColorsContext = createContext<ThemeColors>(LIGHT_COLORS);
+
+export function useColors(): ThemeColors {
+  return use(ColorsContext);
+}

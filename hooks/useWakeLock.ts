@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+
+import { useServices } from './useServices';
+
+/** Keeps the screen on while the component is mounted. */
+export function useWakeLock(): void {
+  const { wakeLock } = useServices();
+
+  useEffect(() => wakeLock.acquire(), [wakeLock]);
+}

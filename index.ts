@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/createApp';
+import { createDeviceServices } from '@/lib/createDeviceServices';
+
+registerRootComponent(createApp(createDeviceServices()));

@@ -1,0 +1,10 @@
+import type { Page } from '@playwright/test';
+
+/** A path through the app that captures one or more states. */
+export interface Scene {
+  name: string;
+  /** A main scene is also captured on a small phone, on a tablet and with large text. */
+  isMain?: boolean;
+  /** `capture` saves the current screen as `<scene name>-<stateName>`. */
+  run(page: Page, capture: (stateName: string) => Promise<void>): Promise<void>;
+}
