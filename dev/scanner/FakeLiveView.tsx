@@ -82,5 +82,5 @@ export function FakeLiveView({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', top: '14%', bottom: '32%', left: 0, right: 0 },
+  container: { position: 'absolute', top: '18%', bottom: 0, left: 0, right: 0 },
 });

@@ -18,6 +18,8 @@ export interface PieceGeometry {
   itemId: string;
   path: string;
   centre: PlanPoint;
+  /** Width and height of the axis-aligned bounding box. */
+  size: PlanPoint;
   shortSide: number;
 }
 
@@ -66,10 +68,12 @@ function createPieceGeometry({ itemId, corners }: PlanPiece): PieceGeometry {
     return `${index === 0 ? 'M' : 'L'}${getCornerEnd(end, start)}${curve}`;
   });
   const { min, max } = calculateBounds(corners);
+  const size = subtractVectors(max, min);
   return {
     itemId,
     path: `${commands.join('')}Z`,
-    centre: movePoint(min, subtractVectors(max, min), 0.5),
+    centre: movePoint(min, size, 0.5),
+    size,
     shortSide: Math.min(...edges.map((edge) => calculateDistance(...edge))),
   };
 }
@@ -116,4 +120,17 @@ export function createPlanGeometry(plan: FloorPlan, aspectRatio: number): PlanGe
       createPieceGeometry({ itemId, corners: corners.map(transformPoint) }),
     ),
   };
+}
+
+/** Returns true when a square of side `iconSize` fits on a piece, clear of the pieces drawn over it. */
+export function canFitIcon(
+  pieces: PieceGeometry[],
+  piece: PieceGeometry,
+  iconSize: number,
+): boolean {
+  const isCovered = pieces.slice(pieces.indexOf(piece) + 1).some(({ centre, size }) => {
+    const [x, y] = subtractVectors(centre, piece.centre);
+    return Math.abs(x) < (size[0] + iconSize) / 2 && Math.abs(y) < (size[1] + iconSize) / 2;
+  });
+  return piece.shortSide >= iconSize && !isCovered;
 }
