@@ -5,7 +5,7 @@ import type { QuotedRoom } from '@/types/quote';
 import { buildRowViews, type InventoryOptions, type RowView } from './buildRowViews';
 import { splitRows } from './splitRows';
 
-const PLAN_ASPECT_RATIO = 1;
+const MAX_PLAN_ASPECT_RATIO = 2;
 
 type PlanView = Omit<PlanGeometry, 'pieces'> & { pieces: { path: string; isIncluded: boolean }[] };
 
@@ -28,7 +28,12 @@ export interface InventoryView {
 
 function buildPlanView({ floorPlan, items }: QuotedRoom): PlanView | null {
   if (!floorPlan) return null;
-  const geometry = createPlanGeometry(floorPlan, PLAN_ASPECT_RATIO);
+  // The plan's longer side spans the column, so a narrow room takes little height.
+  const ratio = Math.max(floorPlan.widthCm, 1) / Math.max(floorPlan.depthCm, 1);
+  const geometry = createPlanGeometry(
+    floorPlan,
+    Math.min(Math.max(ratio, 1 / ratio), MAX_PLAN_ASPECT_RATIO),
+  );
   const isIncludedById = new Map(items.map((item) => [item.id, item.included]));
   const pieces = geometry.pieces.flatMap(({ itemId, path }) => {
     const isIncluded = isIncludedById.get(itemId);

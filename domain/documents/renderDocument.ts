@@ -52,8 +52,7 @@ export function renderDocument<View extends DocumentView>(
     companyName: tidyText(settings.companyName),
     companyLines: tidyTexts([
       settings.companyAddress,
-      settings.companyPhone,
-      settings.companyEmail,
+      tidyTexts([settings.companyPhone, settings.companyEmail]).join(' · '),
       taxNumber && `Tax or registration no. ${taxNumber}`,
     ]),
   };

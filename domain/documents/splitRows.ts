@@ -3,7 +3,7 @@ import type { RowView } from './buildRowViews';
 /** Fits a Letter page with its headings, also on iOS, which prints about 8% larger. */
 const MAX_TABLE_HEIGHT_PT = 570;
 const LINE_HEIGHT_PT = 13.3;
-const ROW_PADDING_PT = 7.75;
+const ROW_PADDING_PT = 6.75;
 /** For the narrowest item column, beside a floor plan. */
 const CHARACTERS_PER_LINE = 32;
 const TICKS_PER_LINE = 10;

@@ -37,7 +37,9 @@ export const QUOTE_TEMPLATE = `
   </table>
 </div>
 {{>notes}}
-<div class="section columns signatures block">
+<div class="section block">
+<h3 class="label">Acceptance of {{title}}</h3>
+<div class="columns signatures">
   <div>
     <div class="ink">
       {{#signature}}
@@ -54,6 +56,7 @@ export const QUOTE_TEMPLATE = `
       <span class="fixed">Date</span>
     </div>
   </div>
+</div>
 </div>
 {{>footer}}
 </section>

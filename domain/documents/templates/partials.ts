@@ -50,7 +50,7 @@ const rows = `
       <th>Item</th>
       <th class="size-column">Size</th>
       <th class="qty-column number">Qty</th>
-      {{#hasTicks}}<th class="tick-column number">Loaded</th>{{/hasTicks}}
+      {{#hasTicks}}<th class="tick-column">Loaded</th>{{/hasTicks}}
       {{^hasTicks}}<th class="volume-column number">Volume</th>{{/hasTicks}}
     </tr>
   </thead>
@@ -65,7 +65,7 @@ const rows = `
       <td>{{size}}</td>
       <td class="number">{{qty}}</td>
       {{#hasTicks}}
-      <td class="number">{{#ticks}}<span class="tick"></span>{{/ticks}}{{^ticks}}________ of {{qty}}{{/ticks}}</td>
+      <td class="ticks">{{#ticks}}<span class="tick"></span>{{/ticks}}{{^ticks}}________ of {{qty}}{{/ticks}}</td>
       {{/hasTicks}}
       {{^hasTicks}}<td class="number">{{volume}}</td>{{/hasTicks}}
     </tr>

@@ -13,14 +13,14 @@ body {
 }
 bdi { white-space: pre-wrap; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-td, th { padding: 3.5pt 0 3.5pt 8pt; text-align: left; vertical-align: top; }
+td, th { padding: 3pt 0 3pt 8pt; text-align: left; vertical-align: top; }
 td:first-child, th:first-child { padding-left: 0; }
 td, th { border-bottom: 0.75pt solid ${COLORS.border}; }
 th { font-size: 8.5pt; font-weight: normal; color: ${COLORS.textSecondary}; }
 tr, .block { break-inside: avoid; }
 h3 { break-after: avoid; }
-.sheet + .sheet { break-before: page; }
-.section { margin-top: 16pt; }
+.sheet + .sheet { margin-top: 32pt; }
+.section { margin-top: 14pt; }
 .spread { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt; }
 .columns { display: flex; gap: 16pt; }
 .columns > * { flex: 1; min-width: 0; }
@@ -55,14 +55,14 @@ h2 { font-size: 16pt; color: ${COLORS.header}; }
 .facts > div { flex: auto; }
 .facts b { font-size: 13pt; }
 
-.price td { padding-top: 5pt; padding-bottom: 5pt; }
+.price td { padding-top: 4pt; padding-bottom: 4pt; }
 .price-label { width: 32%; }
 .price-amount { width: 30%; }
 .total td { border: 0; font-size: 15pt; font-weight: bold; color: ${COLORS.header}; }
 
 .signatures { gap: 32pt; }
-.ink { display: flex; justify-content: space-between; align-items: flex-end; gap: 8pt; height: 48pt; }
-.ink svg { flex: 1; min-width: 0; height: 44pt; }
+.ink { display: flex; justify-content: space-between; align-items: flex-end; gap: 8pt; height: 40pt; }
+.ink svg { flex: 1; min-width: 0; height: 40pt; }
 .ink path {
   fill: none;
   stroke: ${COLORS.text};
@@ -75,21 +75,22 @@ h2 { font-size: 16pt; color: ${COLORS.header}; }
 
 .room-heading { margin-top: 16pt; padding-bottom: 4pt; border-bottom: 1.5pt solid ${COLORS.header}; }
 .room-heading h3 { min-width: 0; font-size: 12pt; }
-.room-heading .muted { font-size: 9.5pt; }
+.room-heading .muted { margin-left: 3pt; font-size: 9.5pt; white-space: nowrap; }
 .room-body { display: flex; align-items: flex-start; gap: 14pt; }
 .room-rows { flex: 1; min-width: 0; }
-.plan { flex: none; width: 120pt; height: 120pt; margin-top: 8pt; }
+.plan { flex: none; width: 120pt; margin-top: 8pt; }
 .size-column { width: 122pt; }
 .qty-column { width: 32pt; }
 .volume-column { width: 76pt; }
-.tick-column { width: 146pt; }
+.tick-column { width: 156pt; }
+.tick-column, .ticks { padding-left: 18pt; }
 .handling { font-weight: bold; color: ${COLORS.warning}; }
 .room-note { margin-top: 5pt; break-before: avoid; }
 .tick {
   display: inline-block;
   width: 10.5pt;
   height: 10.5pt;
-  margin: 1pt 0 1pt 3pt;
+  margin: 1pt 3pt 1pt 0;
   border: 0.75pt solid ${COLORS.textSecondary};
   border-radius: 2pt;
   vertical-align: top;
