@@ -1,17 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { createApp } from '@/app/createApp';
 import { createDeviceServices } from '@/lib/createDeviceServices';
+import type { CameraPermission } from '@/types/scanner';
+import type { Services } from '@/types/services';
 
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
-import { createFakeRoomScanner } from './scanner/FakeRoomScanner';
-import { DEFAULT_SCANNER_SCENARIO } from './scanner/scannerScenario';
+import { DevApp } from './DevApp';
+import { loadScenarioStore } from './scenario/loadScenarioStore';
 
-registerRootComponent(
-  createApp({
-    ...createDeviceServices(),
-    ...(Platform.OS === 'web' && createBrowserStandIns()),
-    roomScanner: createFakeRoomScanner(() => DEFAULT_SCANNER_SCENARIO),
+/** The fake scanner uses no camera, so a browser need not prompt for one. */
+const GRANTED_PERMISSION: CameraPermission = {
+  getStatus: async () => 'granted',
+  request: async () => 'granted',
+};
+
+const services: Services = {
+  ...createDeviceServices(),
+  ...(Platform.OS === 'web' && {
+    ...createBrowserStandIns(),
+    cameraPermission: GRANTED_PERMISSION,
   }),
-);
+};
+const storePromise = loadScenarioStore(AsyncStorage);
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp services={services} storePromise={storePromise} />
+  </Suspense>
+));

@@ -5,17 +5,20 @@ import { timestampSchema } from './primitives';
 const productSchema = z.enum(['monthly', 'yearly', 'lifetime']);
 export type Product = z.infer<typeof productSchema>;
 
-export const entitlementSchema = z.object({
+/** What the store reports. An ended subscription keeps its `product` and `expiresAt`. */
+export const storeEntitlementSchema = z.object({
   isPro: z.boolean(),
   product: z.nullable(productSchema),
-  /** Null for lifetime and for Free. */
+  /** Null for lifetime, and for an account that never subscribed. */
   expiresAt: z.nullable(timestampSchema),
+});
+export type StoreEntitlement = z.infer<typeof storeEntitlementSchema>;
+
+export const entitlementSchema = z.extend(storeEntitlementSchema, {
   /** Null until the store has responded once. */
   lastCheckedAt: z.nullable(timestampSchema),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
-
-export type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
 
 export interface Offer {
   product: Product;

@@ -3,6 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { createRepository } from '@/lib/storage/createRepository';
 
 import { seedRepository, type StoredData } from '../../support/seedRepository';
+import { addScenarioDefaults } from './scenario';
 
 /** Warnings of libraries about their own code in a browser. */
 const LIBRARY_WARNINGS = [
@@ -49,7 +50,7 @@ async function serializeData(data: StoredData) {
   return entries;
 }
 
-/** Opens the preview with only `data` and `rawEntries` in its storage. */
+/** Opens the preview with only `data` and `rawEntries` in its storage, and no scenario tab. */
 export async function openApp(
   page: Page,
   data: StoredData = {},
@@ -62,7 +63,7 @@ export async function openApp(
       localStorage.clear();
       for (const [key, value] of Object.entries(entries)) localStorage.setItem(key, value);
     },
-    { ...(await serializeData(data)), ...rawEntries },
+    { ...(await serializeData(data)), ...addScenarioDefaults(rawEntries, data) },
   );
   await page.goto('/');
   await page.getByRole('heading').first().waitFor();
