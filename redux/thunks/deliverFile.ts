@@ -1,0 +1,27 @@
+import type { AppFile } from '@/types/files';
+
+import { showToast } from '../slices/toast';
+import type { AppThunk } from '../types';
+
+export type DeliveryMethod = 'share' | 'save';
+
+/**
+ * Opens the share sheet, or the directory picker when `method` is 'save' or sharing is unavailable.
+ * Resolves to false when the picker is cancelled, and after the error toast of a failure.
+ */
+export function deliverFile(file: AppFile, method: DeliveryMethod): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { files, sharing }) => {
+    try {
+      if (method === 'share' && (await sharing.isAvailable())) {
+        await sharing.shareFile(file);
+        return true;
+      }
+      if ((await files.saveFile(file)) === 'cancelled') return false;
+      dispatch(showToast({ message: `Saved ${file.name}`, tone: 'success' }));
+      return true;
+    } catch {
+      dispatch(showToast({ message: `Could not ${method} the file, try again`, tone: 'error' }));
+      return false;
+    }
+  };
+}

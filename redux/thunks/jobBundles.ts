@@ -1,0 +1,48 @@
+import type { JobBundle } from '@/types/backup';
+import type { ReadResult } from '@/types/repository';
+
+import { selectJob } from '../selectors/jobs';
+import { selectSignature, selectSnapshot } from '../selectors/quoteDocuments';
+import type { AppThunk } from '../types';
+
+export interface StoredBundle extends JobBundle {
+  /** Revisions whose snapshot or signature is stored but cannot be read. */
+  unreadableQuoteIds: string[];
+}
+
+async function readUnlessLoaded<Value>(
+  loadedValue: Value | undefined,
+  read: () => Promise<ReadResult<Value>>,
+): Promise<ReadResult<Value>> {
+  return loadedValue ? { status: 'found', value: loadedValue } : read();
+}
+
+/** Reads a job with its children. A document in memory wins: it may hold unsaved changes. */
+export function readJobBundle(jobId: string): AppThunk<Promise<ReadResult<StoredBundle>>> {
+  return async (_dispatch, getState, { repository }) => {
+    const state = getState();
+    const result = await readUnlessLoaded(selectJob(state, jobId), () => repository.readJob(jobId));
+    if (result.status !== 'found') return result;
+
+    const job = result.value;
+    const bundle: StoredBundle = { job, snapshots: [], signatures: [], unreadableQuoteIds: [] };
+    for (const { id: quoteId, signedAt } of job.quotes) {
+      const reference = { jobId, quoteId };
+      const snapshot = await readUnlessLoaded(selectSnapshot(state, reference), () =>
+        repository.readSnapshot(reference),
+      );
+      const signature = signedAt
+        ? await readUnlessLoaded(selectSignature(state, reference), () =>
+            repository.readSignature(reference),
+          )
+        : null;
+
+      if (snapshot.status === 'found') bundle.snapshots.push(snapshot.value);
+      if (signature?.status === 'found') bundle.signatures.push(signature.value);
+      if (snapshot.status === 'unreadable' || signature?.status === 'unreadable') {
+        bundle.unreadableQuoteIds.push(quoteId);
+      }
+    }
+    return { status: 'found', value: bundle };
+  };
+}

@@ -1,0 +1,68 @@
+import { getJobFileName } from '@/domain/backup/fileNames';
+import { addOmissions, describeOmissions, NO_OMISSIONS } from '@/domain/backup/omissions';
+import { serializeBundle, serializeFile } from '@/domain/backup/serializeFile';
+import { FILE_FORMAT, type FileHeader } from '@/types/backup';
+import type { Job } from '@/types/job';
+import { SCHEMA_VERSION } from '@/types/primitives';
+
+import { selectBoxSizes, selectRateCard, selectSettings } from '../selectors/tables';
+import { showToast } from '../slices/toast';
+import type { AppThunk, RootState } from '../types';
+import { deliverFile } from './deliverFile';
+import { readJobBundle } from './jobBundles';
+
+function showError(message: string): ReturnType<typeof showToast> {
+  return showToast({ message, tone: 'error' });
+}
+
+function buildJobHeader(state: RootState, job: Job, now: Date): FileHeader {
+  const { currency, unitSystem } = selectSettings(state);
+  return {
+    format: FILE_FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    kind: 'job',
+    exportedAt: now.toISOString(),
+    settings: { currency, unitSystem },
+    rateCards: [{ ...selectRateCard(state, job.rateCardId), isDefault: true }],
+    boxSizes: selectBoxSizes(state),
+  };
+}
+
+function shareText(fileName: string, chunks: string[]): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { files }) => {
+    const file = await files.writeJsonFile(fileName, chunks).catch(() => null);
+    if (file) return dispatch(deliverFile(file, 'share'));
+    dispatch(showError('Could not create the file. Free up some space and try again.'));
+    return false;
+  };
+}
+
+/** Shares one job with its quotes, signatures, rate card and box volumes. Failures show a toast. */
+export function shareJobFile(jobId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
+    const result = await dispatch(readJobBundle(jobId));
+    if (result.status !== 'found') {
+      dispatch(showError('This job could not be read.'));
+      return;
+    }
+
+    const { job } = result.value;
+    const header = buildJobHeader(getState(), job, clock.getNow());
+    const chunks = serializeFile(header, [serializeBundle(result.value)]);
+    const isDelivered = await dispatch(shareText(getJobFileName(job.customerName), chunks));
+
+    const omitted = describeOmissions(addOmissions(NO_OMISSIONS, result.value));
+    if (isDelivered && omitted) {
+      dispatch(showError(`The file leaves out ${omitted} that could not be read.`));
+    }
+  };
+}
+
+/** Shares the stored text of a job as it is, for support. Failures show a toast. */
+export function shareUnreadableJob(jobId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { repository }) => {
+    const text = await repository.readRawJob(jobId);
+    if (text === null) dispatch(showError('The phone could not read this job from its storage.'));
+    else await dispatch(shareText(getJobFileName(`unreadable ${jobId}`), [text]));
+  };
+}
