@@ -25,6 +25,7 @@ function createScreenProject(platform, testMatch) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
     testMatch,
   };
@@ -38,6 +39,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/test/**/*.test.ts'],
     },
     createScreenProject('ios', ['<rootDir>/test/**/*.test.tsx']),

@@ -8,17 +8,17 @@ import { projectPolygon, type Point3d } from './isometric';
 interface BlockProps {
   origin: Point3d;
   size: Point3d;
-  color: keyof typeof BLOCK_COLORS;
+  material: keyof typeof BLOCK_COLORS;
 }
 
 /** An isometric cuboid. Draw distant blocks first. */
-export function Block({ origin: [x, y, z], size, color }: BlockProps): ReactNode {
+export function Block({ origin: [x, y, z], size, material }: BlockProps): ReactNode {
   const [farX, farY, topZ] = [x + size[0], y + size[1], z + size[2]];
   const nearTop: Point3d = [farX, farY, topZ];
   const nearBottom: Point3d = [farX, farY, z];
   const leftTop: Point3d = [x, farY, topZ];
   const rightTop: Point3d = [farX, y, topZ];
-  const { top, left, right } = BLOCK_COLORS[color];
+  const { top, left, right } = BLOCK_COLORS[material];
 
   return (
     <G>

@@ -17,12 +17,12 @@ export function LoadedIllustration({ width }: IllustrationProps): ReactNode {
   return (
     <IllustrationFrame width={width}>
       <Polygon points={FLOOR} fill={colors.successFill} />
-      <Block origin={[20, 20, 0]} size={[80, 80, 6]} color="brown" />
-      <Block origin={[23, 23, 6]} size={[36, 36, 32]} color="orange" />
-      <Block origin={[25, 25, 39]} size={[32, 32, 28]} color="orange" />
-      <Block origin={[62, 23, 6]} size={[35, 36, 32]} color="orange" />
-      <Block origin={[23, 62, 6]} size={[36, 35, 32]} color="teal" />
-      <Block origin={[66, 66, 6]} size={[28, 28, 22]} color="orange" />
+      <Block origin={[20, 20, 0]} size={[80, 80, 6]} material="wood" />
+      <Block origin={[23, 23, 6]} size={[36, 36, 32]} material="carton" />
+      <Block origin={[25, 25, 39]} size={[32, 32, 28]} material="carton" />
+      <Block origin={[62, 23, 6]} size={[35, 36, 32]} material="carton" />
+      <Block origin={[23, 62, 6]} size={[36, 35, 32]} material="fabric" />
+      <Block origin={[66, 66, 6]} size={[28, 28, 22]} material="carton" />
       <Circle cx={58} cy={-36} r={24} fill={colors.success} />
       <Path
         d="M47 -36l8 8l14 -16"

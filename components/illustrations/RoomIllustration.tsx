@@ -19,7 +19,7 @@ const SHAPES = {
 /** A furnished room with three boxes, for empty states. */
 export function RoomIllustration({ width }: IllustrationProps): ReactNode {
   const colors = useColors();
-  const wallColor = BLOCK_COLORS.brown.top;
+  const wallColor = BLOCK_COLORS.wood.top;
 
   return (
     <IllustrationFrame width={width}>
@@ -41,14 +41,14 @@ export function RoomIllustration({ width }: IllustrationProps): ReactNode {
         strokeLinejoin="round"
       />
 
-      <Block origin={[4, 28, 0]} size={[9, 74, 36]} color="teal" />
-      <Block origin={[13, 28, 0]} size={[24, 8, 24]} color="teal" />
-      <Block origin={[13, 36, 0]} size={[24, 58, 14]} color="teal" />
-      <Block origin={[13, 94, 0]} size={[24, 8, 24]} color="teal" />
-      <Block origin={[72, 3, 0]} size={[38, 20, 62]} color="brown" />
-      <Block origin={[80, 52, 0]} size={[24, 24, 22]} color="orange" />
-      <Block origin={[60, 82, 0]} size={[20, 20, 17]} color="orange" />
-      <Block origin={[92, 88, 0]} size={[15, 15, 13]} color="orange" />
+      <Block origin={[4, 28, 0]} size={[9, 74, 36]} material="fabric" />
+      <Block origin={[13, 28, 0]} size={[24, 8, 24]} material="fabric" />
+      <Block origin={[13, 36, 0]} size={[24, 58, 14]} material="fabric" />
+      <Block origin={[13, 94, 0]} size={[24, 8, 24]} material="fabric" />
+      <Block origin={[72, 3, 0]} size={[38, 20, 62]} material="wood" />
+      <Block origin={[80, 52, 0]} size={[24, 24, 22]} material="carton" />
+      <Block origin={[60, 82, 0]} size={[20, 20, 17]} material="carton" />
+      <Block origin={[92, 88, 0]} size={[15, 15, 13]} material="carton" />
     </IllustrationFrame>
   );
 }

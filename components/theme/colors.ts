@@ -54,9 +54,9 @@ export interface BlockColors {
 }
 
 export const BLOCK_COLORS = {
-  orange: { top: '#FBD0A8', left: '#F4A261', right: '#E08841' },
-  teal: { top: '#6CC5BA', left: '#2A9D8F', right: '#1C7A70' },
-  brown: { top: '#937C72', left: '#725C53', right: '#55423B' },
+  carton: { top: '#FBD0A8', left: '#F4A261', right: '#E08841' },
+  fabric: { top: '#6CC5BA', left: '#2A9D8F', right: '#1C7A70' },
+  wood: { top: '#937C72', left: '#725C53', right: '#55423B' },
 } satisfies Record<string, BlockColors>;
 
 /** Surfaces that stay white in the dark scheme: the logo tile and the signature pad. */
