@@ -36,7 +36,7 @@ export const JOB_LIMITS = {
   itemRowCount: 1500,
   pieceCount: 10_000,
   extraChargeCount: 50,
-  /** UTF-8 size of the job document without its ticks. */
+  /** UTF-8 size of the job document without its ticks and quote summaries. */
   sizeBytes: 750_000,
 } as const;
 

@@ -20,9 +20,10 @@ function countListedPieces(room: Room): number {
   return room.items.reduce((sum, item) => sum + item.qty, countBoxes(room));
 }
 
-/** Returns the UTF-8 size of `job` without its ticks. */
+/** Returns the UTF-8 size of `job` without the fields that ticking, quoting and signing change. */
 export function measureJobBytes(job: Job): number {
-  return countUtf8Bytes(JSON.stringify({ ...job, ticks: {} }));
+  const measuredFields = { ...job, ticks: {}, quotes: [], versionVector: {}, status: '' };
+  return countUtf8Bytes(JSON.stringify(measuredFields));
 }
 
 function createCountLimit(max: number, pluralNoun: string, measure: JobLimit['measure']): JobLimit {

@@ -60,11 +60,6 @@ export function createJobRepository(storage: KeyValueStorage): JobRepository {
     return { status: 'found', value: summary };
   }
 
-  async function removeKeys(keys: string[]): Promise<void> {
-    // AsyncStorage on Android rejects an empty list.
-    if (keys.length > 0) await storage.multiRemove(keys);
-  }
-
   return {
     listJobIds: async () => sortJobIds(parseJobIds(await storage.getAllKeys())),
 
@@ -101,7 +96,7 @@ export function createJobRepository(storage: KeyValueStorage): JobRepository {
       runExclusive(jobId, async () => {
         await storage.removeItem(getJobKey(jobId));
         const keys = await storage.getAllKeys();
-        await removeKeys(keys.filter((key) => parseParentJobId(key) === jobId));
+        await storage.multiRemove(keys.filter((key) => parseParentJobId(key) === jobId));
       }),
 
     readSnapshot: (reference) =>

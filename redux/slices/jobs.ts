@@ -66,10 +66,11 @@ export const jobsSlice = createSlice({
       state.entries = Object.fromEntries(payload.map((id) => [id, { id, status: 'loading' }]));
     },
 
-    /** Fills only the entries that are still loading: any other entry is newer than the read. */
+    /** Ignores the jobs that were opened, reloaded or deleted during the read. */
     receiveSummaries(state, { payload }: PayloadAction<JobRead<JobSummary>[]>) {
       for (const read of payload) {
-        if (state.entries[read.jobId]?.status === 'loading') setEntry(state, read);
+        const isLoading = state.entries[read.jobId]?.status === 'loading';
+        if (isLoading && !state.documents[read.jobId]) setEntry(state, read);
       }
     },
 

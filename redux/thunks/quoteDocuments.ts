@@ -3,7 +3,6 @@ import { RANGES } from '@/types/limits';
 import type { QuoteSnapshot, Signature } from '@/types/quote';
 import type { TableName } from '@/types/repository';
 
-import { selectJob } from '../selectors/jobs';
 import {
   selectQuoteSummary,
   selectSignatureLoadStatus,
@@ -11,7 +10,7 @@ import {
 } from '../selectors/quoteDocuments';
 import { selectUnreadableTables } from '../selectors/storage';
 import { selectNextQuoteNumber } from '../selectors/tables';
-import { receiveQuoteDocuments } from '../slices/quotes';
+import { receiveQuoteDocuments, type QuoteDocuments } from '../slices/quotes';
 import { setLastQuoteNumber } from '../slices/tables';
 import { showToast } from '../slices/toast';
 import type { AppThunk, RootState } from '../types';
@@ -70,34 +69,46 @@ export function reserveQuoteNumber(): AppThunk<Promise<number | null>> {
   };
 }
 
+function storeQuoteDocument(
+  documents: QuoteReference & QuoteDocuments,
+  write: () => Promise<void>,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const entry = getState().jobs.entries[documents.jobId];
+    if (!entry || !(await dispatch(attemptWrite(write)))) return false;
+    // The job was unlisted during the write, and its delete also removes the new document.
+    if (getState().jobs.entries[documents.jobId] !== entry) return false;
+    dispatch(receiveQuoteDocuments(documents));
+    return true;
+  };
+}
+
 /** Resolves to true once `snapshot` is stored, and only then may its job reference it. */
 export function storeSnapshot(snapshot: QuoteSnapshot): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { repository }) => {
-    if (!selectJob(getState(), snapshot.jobId)) return false;
     const message = checkQuotedTables(getState());
     if (message) {
       dispatch(showToast({ message, tone: 'error' }));
       return false;
     }
 
-    if (!(await dispatch(attemptWrite(() => repository.writeSnapshot(snapshot))))) return false;
-    const reference = { jobId: snapshot.jobId, quoteId: snapshot.id };
-    dispatch(
-      receiveQuoteDocuments({ ...reference, snapshot: { status: 'found', value: snapshot } }),
+    const { jobId, id: quoteId } = snapshot;
+    return dispatch(
+      storeQuoteDocument({ jobId, quoteId, snapshot: { status: 'found', value: snapshot } }, () =>
+        repository.writeSnapshot(snapshot),
+      ),
     );
-    return true;
   };
 }
 
 /** Resolves to true once `signature` is stored, and only then may its job record the signing. */
 export function storeSignature(signature: Signature): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { repository }) => {
-    if (!selectJob(getState(), signature.jobId)) return false;
-    if (!(await dispatch(attemptWrite(() => repository.writeSignature(signature))))) return false;
+  return (dispatch, _getState, { repository }) => {
     const { jobId, quoteId } = signature;
-    dispatch(
-      receiveQuoteDocuments({ jobId, quoteId, signature: { status: 'found', value: signature } }),
+    return dispatch(
+      storeQuoteDocument({ jobId, quoteId, signature: { status: 'found', value: signature } }, () =>
+        repository.writeSignature(signature),
+      ),
     );
-    return true;
   };
 }

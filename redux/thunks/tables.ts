@@ -1,11 +1,13 @@
 import { createDefaultSettings } from '@/domain/settings/createDefaultSettings';
+import { RANGES } from '@/types/limits';
 import { TABLE_NAMES, type Tables } from '@/types/repository';
 
+import { selectJobIds, selectJobSummary } from '../selectors/jobs';
 import { selectUnreadableTables } from '../selectors/storage';
 import { selectNextQuoteNumber, selectSettings } from '../selectors/tables';
 import { setUnreadableTables, type UnreadableTables } from '../slices/storage';
-import { setTables, updateSettings } from '../slices/tables';
-import type { AppThunk } from '../types';
+import { setLastQuoteNumber, setTables, updateSettings } from '../slices/tables';
+import type { AppThunk, RootState } from '../types';
 import { attemptWrite, retrySaves } from './saves';
 
 /** Rejects when the storage fails a read. Defaults stand in for a missing or unreadable table. */
@@ -40,6 +42,15 @@ export function loadTables(): AppThunk<Promise<void>> {
   };
 }
 
+/** The jobs are the last source of the counter when both of its tables are unreadable. */
+function findHighestQuoteNumber(state: RootState): number {
+  const issuedNumbers = selectJobIds(state).map(
+    (jobId) => selectJobSummary(state, jobId)?.latestQuote?.number ?? 0,
+  );
+  const highestNumber = Math.max(selectNextQuoteNumber(state) - 1, ...issuedNumbers);
+  return Math.min(highestNumber, RANGES.quoteNumber.max - 1);
+}
+
 /**
  * Archives the text of each unreadable table, then stores the value in use in its place. Dispatch
  * it only after the user has confirmed. Resolves to true when all of them are stored.
@@ -54,6 +65,7 @@ export function replaceUnreadableTables(): AppThunk<Promise<boolean>> {
     );
     if (!isArchived) return false;
 
+    dispatch(setLastQuoteNumber(findHighestQuoteNumber(getState())));
     dispatch(setUnreadableTables({}));
     for (const name of names) {
       writeQueue.enqueue(name, () => repository.writeTable(name, getState().tables[name]));
