@@ -1,9 +1,22 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { calculateRoomVolume } from '@/domain/inventory/volume';
 import type { Item } from '@/types/item';
-import type { ItemReference } from '@/types/job';
+import type { ItemReference, RoomReference } from '@/types/job';
 
 import type { RootState } from '../types';
 import { selectRoom } from './jobs';
+import { selectBoxSizes } from './tables';
+
+// Every mounted row looks up its item after each edit, so a linear search would be quadratic.
+const indexItems = weakMapMemoize((items: Item[]) => new Map(items.map((item) => [item.id, item])));
 
 export function selectItem(state: RootState, reference: ItemReference): Item | undefined {
-  return selectRoom(state, reference)?.items.find((item) => item.id === reference.itemId);
+  const room = selectRoom(state, reference);
+  return room && indexItems(room.items).get(reference.itemId);
+}
+
+export function selectRoomVolume(state: RootState, reference: RoomReference): number {
+  const room = selectRoom(state, reference);
+  return room ? calculateRoomVolume(room, selectBoxSizes(state)) : 0;
 }

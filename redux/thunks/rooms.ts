@@ -66,6 +66,22 @@ export function addBoxEstimate(reference: RoomReference): AppThunk<boolean> {
   );
 }
 
+/** Adds one medium box. */
+export function addBox(reference: RoomReference): AppThunk<boolean> {
+  return editRoom(reference, (room) => {
+    room.boxesMedium += 1;
+  });
+}
+
+/** Removes one box: a medium one while there are any, then a small one, then a large one. */
+export function removeBox(reference: RoomReference): AppThunk<boolean> {
+  return editRoom(reference, (room) => {
+    if (room.boxesMedium > 0) room.boxesMedium -= 1;
+    else if (room.boxesSmall > 0) room.boxesSmall -= 1;
+    else if (room.boxesLarge > 0) room.boxesLarge -= 1;
+  });
+}
+
 /** Inserts a copy after the room. Returns the id of the copy, or null when it is refused. */
 export function duplicateRoom(reference: RoomReference): AppThunk<string | null> {
   return (dispatch, getState, { createId }) => {

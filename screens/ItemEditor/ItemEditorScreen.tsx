@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import type { ScreenProps } from '@/types/navigation';
 
-export function ItemEditorScreen({ navigation }: ScreenProps<'ItemEditor'>): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="ItemEditor" onBack={navigation.goBack} />
-    </Screen>
+import { NewItemEditor } from './NewItemEditor';
+import { SavedItemEditor } from './SavedItemEditor';
+
+export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactNode {
+  const { jobId, roomId, itemId, initialName = '' } = route.params;
+  return itemId === undefined ? (
+    <NewItemEditor reference={{ jobId, roomId }} initialName={initialName} />
+  ) : (
+    <SavedItemEditor reference={{ jobId, roomId, itemId }} />
   );
 }

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { VolumeTotal } from '@/components/common/VolumeTotal';
+import { calculateItemVolume } from '@/domain/inventory/volume';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectItem } from '@/redux/selectors/items';
+import { selectRoom } from '@/redux/selectors/jobs';
+import { deleteItem, updateItem } from '@/redux/thunks/items';
+import type { ItemReference } from '@/types/job';
+
+import { ItemActions } from './ItemActions';
+import { ItemForm } from './ItemForm';
+
+/** Edits a stored item, and saves each change at once. */
+export function SavedItemEditor({ reference }: { reference: ItemReference }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const room = useAppSelector((state) => selectRoom(state, reference));
+  const item = useAppSelector((state) => selectItem(state, reference));
+  if (!room || !item) return null;
+
+  function deleteAndLeave(): void {
+    navigation.goBack();
+    dispatch(deleteItem(reference));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Edit item"
+        subtitle={room.name}
+        onBack={navigation.goBack}
+        actions={
+          <IconButton
+            variant="header"
+            icon="trash-can-outline"
+            label="Delete item"
+            onPress={deleteAndLeave}
+          />
+        }
+      />
+      <ScreenBody>
+        <ItemForm draft={item} onChange={(changes) => dispatch(updateItem(reference, changes))} />
+        <ItemActions
+          reference={reference}
+          item={item}
+          index={room.items.indexOf(item)}
+          itemCount={room.items.length}
+        />
+      </ScreenBody>
+      <BottomBar>
+        <VolumeTotal label="Volume" volumeM3={calculateItemVolume(item)} />
+        <Button label="Done" style={styles.main} onPress={navigation.goBack} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flexGrow: 1 } });

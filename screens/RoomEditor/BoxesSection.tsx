@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Section } from '@/components/common/Section';
+import { TextButton } from '@/components/common/TextButton';
+import { Stepper } from '@/components/fields/Stepper';
+import { useFormatter } from '@/components/format/useFormatter';
+import { BOX_COUNT_FIELDS, BOX_LABELS } from '@/domain/inventory/boxes';
+import { calculateBoxesVolume } from '@/domain/inventory/volume';
+import { useBoxCounter } from '@/hooks/useRoomCounters';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectRoom } from '@/redux/selectors/jobs';
+import { selectBoxSizes } from '@/redux/selectors/tables';
+import { updateRoom } from '@/redux/thunks/rooms';
+import type { RoomReference } from '@/types/job';
+import { RANGES } from '@/types/limits';
+import { BOX_SIZES } from '@/types/room';
+import { formatCount } from '@/utils/formatCount';
+
+export function BoxesSection({ reference }: { reference: RoomReference }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { formatVolume } = useFormatter();
+  const room = useAppSelector((state) => selectRoom(state, reference));
+  const boxSizes = useAppSelector(selectBoxSizes);
+  const { count, estimatedCount, onAdd } = useBoxCounter(reference);
+  if (!room) return null;
+
+  const estimate = formatCount(estimatedCount, 'box', 'boxes');
+  const total = `${formatCount(count, 'box', 'boxes')}, ${formatVolume(calculateBoxesVolume(room, boxSizes))}. `;
+
+  return (
+    <Section
+      title="Boxes"
+      action={count === 0 && <TextButton icon="plus" label={`Add ${estimate}`} onPress={onAdd} />}
+      footnote={`${count > 0 ? total : ''}A room like this needs about ${estimate}.`}
+    >
+      <Card>
+        {BOX_SIZES.map((size) => (
+          <Stepper
+            key={size}
+            label={BOX_LABELS[size]}
+            hint={`${formatVolume(boxSizes[size])} each`}
+            value={room[BOX_COUNT_FIELDS[size]]}
+            range={RANGES.boxCount}
+            onChange={(boxCount) =>
+              dispatch(updateRoom(reference, { [BOX_COUNT_FIELDS[size]]: boxCount }))
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
