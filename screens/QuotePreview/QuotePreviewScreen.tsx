@@ -1,13 +1,89 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { PdfPreview } from '@/components/common/PdfPreview';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { TextButton } from '@/components/common/TextButton';
+import { useFormatter } from '@/components/format/useFormatter';
+import { CONTENT_COLUMN, SPACING } from '@/components/theme';
+import { isQuoteExpired } from '@/domain/quote/isQuoteExpired';
+import { formatQuoteTitle } from '@/domain/quote/quoteNumber';
+import { usePdfPreview } from '@/hooks/usePdfPreview';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectQuoteSummary } from '@/redux/selectors/quoteDocuments';
+import { selectLatestQuote } from '@/redux/selectors/quotes';
+import { renderQuotePdf } from '@/redux/thunks/documents';
+import type { QuoteSummary } from '@/types/job';
 import type { ScreenProps } from '@/types/navigation';
+import type { Formatter } from '@/utils/createFormatter';
+import { toCalendarDate } from '@/utils/dates';
 
-export function QuotePreviewScreen({ navigation }: ScreenProps<'QuotePreview'>): ReactNode {
+function describeValidity(quote: QuoteSummary, now: Date, { formatDate }: Formatter): string {
+  if (quote.signedAt) {
+    return `Signed ${formatDate(toCalendarDate(new Date(quote.signedAt)), 'medium')}`;
+  }
+  const validUntil = formatDate(quote.validUntil, 'medium');
+  return isQuoteExpired(quote, now) ? `Expired ${validUntil}` : `Valid until ${validUntil}`;
+}
+
+export function QuotePreviewScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'QuotePreview'>): ReactNode {
+  const { clock } = useServices();
+  const formatter = useFormatter();
+  const quote = useAppSelector((state) => selectQuoteSummary(state, params));
+  const latestQuote = useAppSelector((state) => selectLatestQuote(state, params.jobId));
+  const preview = usePdfPreview(useMemo(() => renderQuotePdf(params), [params]));
+  if (!quote || !latestQuote) return null;
+
+  const isLatest = quote.id === latestQuote.id;
+
   return (
     <Screen>
-      <ScreenHeader title="QuotePreview" onBack={navigation.goBack} />
+      <ScreenHeader
+        title={formatQuoteTitle(quote)}
+        subtitle={describeValidity(quote, clock.getNow(), formatter)}
+        onBack={navigation.goBack}
+        actions={
+          isLatest &&
+          !quote.signedAt && (
+            <IconButton
+              variant="header"
+              icon="draw"
+              label="Sign quote"
+              // The customer signs only what they can read.
+              isDisabled={preview.state.status !== 'ready'}
+              onPress={() => navigation.navigate('Signature', params)}
+            />
+          )
+        }
+      />
+      {!isLatest && (
+        <View style={styles.notice}>
+          <Notice
+            tone="info"
+            icon="history"
+            title={`Revision ${quote.revision} of ${latestQuote.revision}`}
+            trailing={
+              <TextButton
+                label="View latest"
+                color="info"
+                onPress={() => navigation.setParams({ quoteId: latestQuote.id })}
+              />
+            }
+          />
+        </View>
+      )}
+      <PdfPreview {...preview} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { ...CONTENT_COLUMN, paddingVertical: SPACING.sm },
+});
