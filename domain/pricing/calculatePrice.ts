@@ -35,7 +35,7 @@ function countStairFloors(floor: number, hasLift: boolean): number {
 function buildRateLines(input: PriceInput): PriceLine[] {
   const { rateCard, unitSystem } = input;
   const volume = toPrintedTotalVolume(input.volumeM3, unitSystem);
-  const chargeByVolume = (ratePerM3: number) => ({
+  const chargeByVolume = (ratePerM3: number): Pick<UnpricedLine, 'quantity' | 'unitPrice'> => ({
     quantity: volume,
     unitPrice: toPrintedUnits(ratePerM3, 'volumeRate', unitSystem),
   });

@@ -12,8 +12,8 @@ import { buildIssuedQuote, buildNumberedRooms } from './quotes';
 
 export const FREE_BRANDING = { logoBase64: null, hasFooterLine: true };
 
-export const LONG_WORD = 'W'.repeat(MAX_LENGTHS.name);
-export const THREE_LINE_ADDRESS = 'Flat 2\n14 Quay Road\nFalmouth';
+const LONG_WORD = 'W'.repeat(MAX_LENGTHS.name);
+const THREE_LINE_ADDRESS = 'Flat 2\n14 Quay Road\nFalmouth';
 export const UNUSUAL_NAMES = [
   'Smith & Sons',
   'TV <55"',
