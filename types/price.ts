@@ -29,6 +29,8 @@ export const rateCardSchema = z.extend(ratesSchema, {
   isDefault: z.boolean(),
   /** True until the owner confirms or edits the rates of a fresh install. */
   isExample: z.boolean(),
+  /** Ids of deleted cards whose jobs moved to this card. Deleting a card thus rewrites no job. */
+  replacedCardIds: z.optional(z.array(idSchema)),
 });
 export type RateCard = z.infer<typeof rateCardSchema>;
 

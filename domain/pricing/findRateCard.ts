@@ -1,0 +1,9 @@
+import type { RateCard } from '@/types/price';
+
+/** Returns the card with `rateCardId`, or the card that took over its jobs when it was deleted. */
+export function findRateCard(rateCards: RateCard[], rateCardId: string): RateCard | undefined {
+  return (
+    rateCards.find((card) => card.id === rateCardId) ??
+    rateCards.find((card) => card.replacedCardIds?.includes(rateCardId))
+  );
+}
