@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { FONT_ASSETS } from '@/components/theme/fontAssets';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectStartupStatus } from '@/redux/selectors/storage';
 import { retrySaves } from '@/redux/thunks/saves';
@@ -24,6 +25,7 @@ export function AppContent(): ReactNode {
     dispatch(loadApp());
   }, [dispatch]);
   useAppStateChange('background', () => dispatch(retrySaves()));
+  useEntitlementRefresh();
 
   if (startupStatus === 'loading' || !(hasLoadedFonts || fontError)) return <LaunchScreen />;
   if (startupStatus === 'failed') {

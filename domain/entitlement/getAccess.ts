@@ -31,9 +31,13 @@ const PRO_ACCESS: Access = {
   canManageRateCards: true,
 };
 
+export function getGracePeriodEnd(expiresAt: string): Date {
+  return new Date(Date.parse(expiresAt) + GRACE_PERIOD_MS);
+}
+
 /** Returns one of two constant objects, so the result is a stable reference for selectors. */
 export function getAccess({ isPro, expiresAt }: Entitlement, now: Date): Access {
-  const isExpired = expiresAt !== null && now.getTime() > Date.parse(expiresAt) + GRACE_PERIOD_MS;
+  const isExpired = expiresAt !== null && now > getGracePeriodEnd(expiresAt);
   return isPro && !isExpired ? PRO_ACCESS : FREE_ACCESS;
 }
 

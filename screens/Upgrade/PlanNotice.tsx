@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/common/Notice';
+import { useFormatter } from '@/components/format/useFormatter';
+import type { PlanStatus } from '@/domain/entitlement/getPlanStatus';
+import type { UpgradeReason } from '@/types/navigation';
+import { toCalendarDate } from '@/utils/dates';
+
+import { REASON_MESSAGES } from './messages';
+import { CANCELLATION_TEXT } from './plans';
+
+interface PlanNoticeProps {
+  status: PlanStatus;
+  reason: UpgradeReason | undefined;
+}
+
+/** Explains the current entitlement or, without Pro, the limit that led here. */
+export function PlanNotice({ status, reason }: PlanNoticeProps): ReactNode {
+  const { formatDate } = useFormatter();
+
+  switch (status.kind) {
+    case 'free':
+      return reason && <Notice {...REASON_MESSAGES[reason]} />;
+    case 'lapsed':
+      return (
+        <Notice
+          icon="timer-sand-complete"
+          title="Your Pro plan has ended"
+          message={`Your jobs and quotes are kept. ${
+            reason === 'jobLimit' ? REASON_MESSAGES.jobLimit.message : 'Choose a plan to continue.'
+          }`}
+        />
+      );
+    case 'gracePeriod':
+      return (
+        <Notice
+          icon="wifi-off"
+          title="Renewal not confirmed yet"
+          message={`Go online by ${formatDate(toCalendarDate(status.endsAt), 'long')} to keep Pro.`}
+        />
+      );
+    case 'subscribed':
+      return (
+        <Notice
+          tone="success"
+          icon="check-decagram"
+          title={`Paid until ${formatDate(toCalendarDate(status.expiresAt), 'long')}`}
+          message={`It renews then, unless you have cancelled. ${CANCELLATION_TEXT}`}
+        />
+      );
+    case 'lifetime':
+      return (
+        <Notice
+          tone="success"
+          icon="check-decagram"
+          title="Yours for life"
+          message="There is nothing to renew. On a new phone, tap Restore."
+        />
+      );
+  }
+}
