@@ -10,6 +10,7 @@ import type { Services } from '@/types/services';
 import { applyScenario } from './scenario/applyScenario';
 import { createScenarioActions } from './scenario/createScenarioActions';
 import type { ScenarioStore } from './scenario/loadScenarioStore';
+import type { Scenario } from './scenario/scenario';
 import { ScenarioMenu } from './scenario/ScenarioMenu';
 import { ScenarioTab } from './scenario/ScenarioTab';
 
@@ -27,6 +28,14 @@ export function DevApp({ services, storePromise }: DevAppProps): ReactNode {
 
   function createScenarioApp(): ComponentType {
     return createApp(applyScenario(services, AsyncStorage, store));
+  }
+
+  async function changeScenario(changes: Partial<Scenario>): Promise<void> {
+    await store.updateScenario(changes);
+    // The app checks for the sensor once per launch.
+    if (store.getScenario().scanner.hasSensor !== scenario.scanner.hasSensor) {
+      setApp(createScenarioApp);
+    }
   }
 
   function restartApp(): void {
@@ -47,7 +56,7 @@ export function DevApp({ services, storePromise }: DevAppProps): ReactNode {
               scenario={scenario}
               actions={createScenarioActions(services, AsyncStorage, store)}
               files={services.files}
-              onChange={store.updateScenario}
+              onChange={changeScenario}
               onRestart={restartApp}
               onClose={() => setIsMenuOpen(false)}
             />

@@ -7,10 +7,11 @@ import { getChecklistRows } from '@/domain/inventory/checklistRows';
 import { copyRoom } from '@/domain/inventory/copyRoom';
 import { createRoom } from '@/domain/inventory/createRoom';
 import { estimateBoxes } from '@/domain/inventory/estimateBoxes';
+import { resizeTicks } from '@/domain/inventory/ticks';
 import { createJob } from '@/domain/job/createJob';
 import { convertCapturedRoom } from '@/domain/scan/convertCapturedRoom';
 import type { Item } from '@/types/item';
-import type { Job, Tick } from '@/types/job';
+import type { Job } from '@/types/job';
 import type { Room } from '@/types/room';
 import { addCalendarDays, toCalendarDate } from '@/utils/dates';
 
@@ -51,15 +52,8 @@ function createRooms(sample: Sample, createId: () => string): Room[] {
 }
 
 function createTicks(loadedRooms: Room[], now: Date): Job['ticks'] {
-  const epochSeconds = Math.floor(now.getTime() / 1000);
-  return Object.fromEntries(
-    loadedRooms
-      .flatMap(getChecklistRows)
-      .map(({ id, unitCount }) => [
-        id,
-        Array.from({ length: unitCount }, (_, unitIndex): Tick => [unitIndex, epochSeconds]),
-      ]),
-  );
+  const rows = loadedRooms.flatMap(getChecklistRows);
+  return Object.fromEntries(rows.map((row) => [row.id, resizeTicks([], row.unitCount, now)]));
 }
 
 /** Every call returns jobs with new ids, so writing them replaces no stored job. */

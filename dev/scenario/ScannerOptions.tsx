@@ -31,6 +31,7 @@ export function ScannerOptions({ scanner, files, onChange }: ScannerOptionsProps
     <>
       <SwitchRow
         label="Depth sensor"
+        hint="Restarts the app"
         value={scanner.hasSensor}
         onChange={(hasSensor) => onChange({ ...scanner, hasSensor })}
       />

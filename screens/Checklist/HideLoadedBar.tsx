@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
+import { listLoadedRowIds } from '@/domain/inventory/checklistEntries';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectJob } from '@/redux/selectors/jobs';
+import { formatCount } from '@/utils/formatCount';
+
+interface HideLoadedBarProps {
+  jobId: string;
+  hiddenRowCount: number;
+  onPress(): void;
+}
+
+/** Present even with nothing to hide, so that it never appears under a thumb. */
+export function HideLoadedBar({ jobId, hiddenRowCount, onPress }: HideLoadedBarProps): ReactNode {
+  const job = useAppSelector((state) => selectJob(state, jobId));
+  const rowCount = job ? listLoadedRowIds(job).length - hiddenRowCount : 0;
+
+  return (
+    <BottomBar>
+      <Button
+        variant="secondary"
+        icon="playlist-check"
+        label={rowCount > 0 ? `Hide ${formatCount(rowCount, 'loaded row')}` : 'Hide loaded rows'}
+        isDisabled={rowCount <= 0}
+        style={styles.button}
+        onPress={onPress}
+      />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
