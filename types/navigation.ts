@@ -1,4 +1,7 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { QuoteReference, RoomReference } from './job';
 import type { RoomType } from './room';
@@ -43,3 +46,5 @@ export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenP
   RouteParameters,
   Name
 >;
+
+export type Navigation = NativeStackNavigationProp<RouteParameters>;

@@ -9,9 +9,12 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
 /** Arabic-Indic, Persian and full-width digits. In each range, the low 4 bits are the digit. */
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
 
+export function convertDigitsToAscii(text: string): string {
+  return text.replace(NON_ASCII_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 function convertToAscii(text: string, decimalSeparator: DecimalSeparator): string {
-  return text
-    .replace(NON_ASCII_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+  return convertDigitsToAscii(text)
     .replace(/[\u00A0\u2009\u202F\u066C]/g, ' ')
     .replace(/[\u2212\uFF0D]/g, '-')
     .replace(/\u066B/g, decimalSeparator)

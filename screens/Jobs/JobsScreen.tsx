@@ -1,13 +1,104 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SearchField } from '@/components/fields/SearchField';
+import { CONTENT_COLUMN, createStyles, SPACING } from '@/components/theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectJobCount } from '@/redux/selectors/jobs';
+import { selectSettings } from '@/redux/selectors/tables';
+import { startJob } from '@/redux/thunks/jobDetails';
+import { discardBlankJob } from '@/redux/thunks/jobs';
 import type { ScreenProps } from '@/types/navigation';
 
+import { JobList } from './JobList';
+import { LogoTile } from './LogoTile';
+import { NoJobs } from './NoJobs';
+
 export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const hasJobs = useAppSelector((state) => selectJobCount(state) > 0);
+  const companyName = useAppSelector((state) => selectSettings(state).companyName);
+  const [query, setQuery] = useState('');
+  const newJobId = useRef<string>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (newJobId.current) dispatch(discardBlankJob(newJobId.current));
+      newJobId.current = null;
+    }, [dispatch]),
+  );
+
+  function createJob(): void {
+    // The second tap of a double tap arrives after the first has navigated.
+    if (!navigation.isFocused()) return;
+
+    const result = dispatch(startJob());
+    if (result.status === 'limitReached') navigation.navigate('Upgrade', { reason: 'jobLimit' });
+    if (result.status === 'added') {
+      newJobId.current = result.jobId;
+      setQuery('');
+      navigation.navigate('JobEditor', { jobId: result.jobId, intent: 'create' });
+    }
+  }
+
+  const openJob = useCallback(
+    (jobId: string) => navigation.navigate('JobDetail', { jobId }),
+    [navigation],
+  );
+
   return (
     <Screen>
-      <ScreenHeader title="Jobs" onBack={navigation.goBack} />
+      <ScreenHeader
+        title="Jobs"
+        subtitle={companyName || 'Roomtally'}
+        leading={<LogoTile />}
+        actions={
+          <IconButton
+            variant="header"
+            icon="cog-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      >
+        {hasJobs && (
+          <SearchField label="Search name, address or quote" query={query} onChange={setQuery} />
+        )}
+      </ScreenHeader>
+      {hasJobs ? (
+        <>
+          <JobList query={query} onOpen={openJob} />
+          <View style={[styles.floatingArea, { bottom: insets.bottom + SPACING.lg }]}>
+            <Button
+              variant="accent"
+              icon="plus"
+              label="New job"
+              onPress={createJob}
+              style={styles.floatingButton}
+            />
+          </View>
+        </>
+      ) : (
+        <NoJobs onNewJob={createJob} onRestore={() => navigation.navigate('Restore')} />
+      )}
     </Screen>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  floatingArea: {
+    ...CONTENT_COLUMN,
+    position: 'absolute',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  floatingButton: { paddingRight: SPACING.xl, boxShadow: `0 6px 16px ${colors.shadow}` },
+}));

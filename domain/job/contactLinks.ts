@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+
+import { convertDigitsToAscii } from '@/utils/parseDecimal';
+
+const emailSchema = z.email({ pattern: z.regexes.unicodeEmail });
+
+const MIN_PHONE_DIGIT_COUNT = 3;
+
+/** Returns the first number in `phone` as digits with an optional plus, or null when it has none. */
+export function parsePhoneNumber(phone: string): string | null {
+  // The trunk prefix in "+44 (0)20" is not dialled. An extension or a second number is left out.
+  const text = convertDigitsToAscii(phone).replace(/(\+\d+\s*)\(0\)/, '$1');
+  const number = /\+?\d[\d\s().\-/\u2010-\u2015]*/
+    .exec(text.split(' / ')[0] ?? '')?.[0]
+    .replace(/[^+\d]/g, '');
+
+  return number && number.length >= MIN_PHONE_DIGIT_COUNT ? number : null;
+}
+
+export function isEmailAddress(email: string): boolean {
+  return emailSchema.safeParse(email).success;
+}
+
+export function createEmailUrl(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}

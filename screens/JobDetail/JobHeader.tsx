@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { useFormatter } from '@/components/format/useFormatter';
+import { createStyles, RADII, SPACING, type ColorName } from '@/components/theme';
+import { JOB_STATUSES } from '@/data/jobStatuses';
+import { countPieces } from '@/domain/inventory/volume';
+import { getJobTitle } from '@/domain/job/describeJob';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectJobPrice, selectJobVolume } from '@/redux/selectors/price';
+import type { Job } from '@/types/job';
+import type { Navigation } from '@/types/navigation';
+
+import { JobMenu } from './JobMenu';
+
+export function JobHeader({ job }: { job: Job }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation<Navigation>();
+  const formatter = useFormatter();
+  const volumeM3 = useAppSelector((state) => selectJobVolume(state, job.id));
+  const total = useAppSelector((state) => selectJobPrice(state, job.id)?.total ?? 0);
+  const facts = [
+    job.moveDate && formatter.formatDate(job.moveDate, 'short'),
+    job.distanceKm > 0 && formatter.formatDistance(job.distanceKm),
+    JOB_STATUSES[job.status].label,
+  ];
+
+  return (
+    <ScreenHeader
+      title={getJobTitle(job)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <IconButton
+            variant="header"
+            icon="pencil-outline"
+            label="Edit job"
+            onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
+          />
+          <JobMenu job={job} />
+        </>
+      }
+    >
+      <View style={styles.figures}>
+        <Figure label="Volume" value={formatter.formatTotalVolume(volumeM3)} />
+        <Figure label="Pieces" value={formatter.formatNumber(countPieces(job.rooms))} />
+        <Figure label="Total" value={formatter.formatMoney(total)} color="accentOnHeader" />
+      </View>
+    </ScreenHeader>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+function Figure({ label, value, color = 'onHeader' }: FigureProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View accessible aria-label={`${label} ${value}`} style={styles.figure}>
+      <AppText variant="caption" color="onHeaderSecondary">
+        {label}
+      </AppText>
+      <AppText variant="heading" color={color} isNumeric>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  figure: {
+    flexGrow: 1,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.sm,
+    borderWidth: 1,
+    borderColor: colors.headerControlBorder,
+    backgroundColor: colors.headerControl,
+  },
+}));
