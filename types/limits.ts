@@ -40,6 +40,9 @@ export const JOB_LIMITS = {
   sizeBytes: 750_000,
 } as const;
 
+/** UTF-8 size of any stored document. Some Android devices store a larger one and cannot read it. */
+export const MAX_DOCUMENT_BYTES = 1_000_000;
+
 export const SETTINGS_LIMITS = {
   rateCardCount: 100,
   vehicleCount: 30,

@@ -1,11 +1,9 @@
 import * as z from 'zod/mini';
 
+import { MAX_DOCUMENT_BYTES } from '@/types/limits';
 import { SCHEMA_VERSION } from '@/types/primitives';
 import type { ReadResult } from '@/types/repository';
 import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
-
-/** Some Android devices store a larger value and then fail every read of it. */
-export const MAX_DOCUMENT_BYTES = 1_000_000;
 
 /** iOS moves a shorter value from its file to the manifest in two steps, and a kill between them loses it. */
 const MIN_DOCUMENT_LENGTH = 1025;

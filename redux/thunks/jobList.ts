@@ -1,5 +1,6 @@
 import type { JobSummary } from '@/types/job';
 import type { ReadResult } from '@/types/repository';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { receiveSummaries, replaceSummaries } from '../slices/jobs';
 import type { AppThunk } from '../types';
@@ -8,10 +9,6 @@ import type { AppThunk } from '../types';
 const SUMMARY_BATCH_SIZE = 50;
 
 type SummaryActionCreator = typeof receiveSummaries | typeof replaceSummaries;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 function loadSummaryBatches(
   jobIds: string[],

@@ -20,10 +20,10 @@ async function launchWithJobs(...jobs: Job[]) {
   return { storage, repository: createRepository(storage) };
 }
 
-async function completeNewestFirst(storage: FakeStorage) {
+async function completeOldestFirst(storage: FakeStorage) {
   await flushPromises();
   while (storage.heldOperationCount > 0) {
-    storage.completeOperation(storage.heldOperationCount - 1);
+    storage.completeOperation(0);
     await flushPromises();
   }
 }
@@ -81,7 +81,7 @@ describe('summary cache', () => {
     storage.completeOperation(0);
 
     void repository.writeJob(editedJob);
-    await completeNewestFirst(storage);
+    await completeOldestFirst(storage);
 
     expect(await createRepository(storage.restart()).readJobSummaries([job.id])).toMatchObject([
       { value: { customerName: editedJob.customerName } },

@@ -1,7 +1,6 @@
 import { DEFAULT_BOX_SIZES } from '@/data/defaults';
 import { summarizeJob } from '@/domain/job/summarizeJob';
 import { createRepository } from '@/lib/storage/createRepository';
-import { MAX_DOCUMENT_BYTES } from '@/lib/storage/documents';
 import {
   buildItem,
   buildJob,
@@ -13,6 +12,7 @@ import {
 import { buildSignature, buildSnapshot } from '@/test/builders/quoteDocuments';
 import { FakeStorage } from '@/test/fakes/FakeStorage';
 import { MemoryRepository } from '@/test/fakes/MemoryRepository';
+import { MAX_DOCUMENT_BYTES } from '@/types/limits';
 import { TABLE_NAMES, type Repository, type Tables } from '@/types/repository';
 
 interface Subject {
