@@ -14,7 +14,7 @@ import { setEntitlement } from '../slices/tables';
 import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 
-export const BILLING_TIMEOUT_MS = 10_000;
+const BILLING_TIMEOUT_MS = 10_000;
 
 export type PurchaseOutcome = 'purchased' | 'cancelled' | BillingFailure;
 export type RestoreOutcome = 'restored' | 'nothingToRestore' | BillingFailure;
