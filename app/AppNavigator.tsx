@@ -20,6 +20,7 @@ import { JobDetailScreen } from '@/screens/JobDetail/JobDetailScreen';
 import { JobEditorScreen } from '@/screens/JobEditor/JobEditorScreen';
 import { JobsScreen } from '@/screens/Jobs/JobsScreen';
 import { LegalScreen } from '@/screens/Legal/LegalScreen';
+import { QuoteNumberScreen } from '@/screens/QuoteNumber/QuoteNumberScreen';
 import { QuotePreviewScreen } from '@/screens/QuotePreview/QuotePreviewScreen';
 import { QuoteSettingsScreen } from '@/screens/QuoteSettings/QuoteSettingsScreen';
 import { RateCardEditorScreen } from '@/screens/RateCardEditor/RateCardEditorScreen';
@@ -27,11 +28,13 @@ import { RateCardsScreen } from '@/screens/RateCards/RateCardsScreen';
 import { RestoreScreen } from '@/screens/Restore/RestoreScreen';
 import { RoomDetailsScreen } from '@/screens/RoomDetails/RoomDetailsScreen';
 import { RoomEditorScreen } from '@/screens/RoomEditor/RoomEditorScreen';
+import { SavedChargeEditorScreen } from '@/screens/SavedChargeEditor/SavedChargeEditorScreen';
 import { SavedChargesScreen } from '@/screens/SavedCharges/SavedChargesScreen';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SignatureScreen } from '@/screens/Signature/SignatureScreen';
 import { UpgradeScreen } from '@/screens/Upgrade/UpgradeScreen';
+import { VehicleEditorScreen } from '@/screens/VehicleEditor/VehicleEditorScreen';
 import { VehiclesScreen } from '@/screens/Vehicles/VehiclesScreen';
 import type { RouteParameters } from '@/types/navigation';
 
@@ -69,10 +72,13 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
         <Stack.Screen name="QuoteSettings" component={QuoteSettingsScreen} />
+        <Stack.Screen name="QuoteNumber" component={QuoteNumberScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="BoxSizes" component={BoxSizesScreen} />
         <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+        <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
         <Stack.Screen name="SavedCharges" component={SavedChargesScreen} />
+        <Stack.Screen name="SavedChargeEditor" component={SavedChargeEditorScreen} />
         <Stack.Screen name="RateCards" component={RateCardsScreen} />
         <Stack.Screen name="RateCardEditor" component={RateCardEditorScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} options={OVERLAY} />

@@ -28,13 +28,18 @@ export type RouteParameters = {
 
   Settings: undefined;
   CompanySettings: undefined;
-  QuoteSettings: undefined;
+  QuoteSettings: { intent: 'enterTax' } | undefined;
+  QuoteNumber: undefined;
   Currency: undefined;
   BoxSizes: undefined;
   Vehicles: undefined;
+  /** An id that is not in the list adds an entry. */
+  VehicleEditor: { vehicleId: string };
   SavedCharges: undefined;
+  /** An id that is not in the list adds an entry. */
+  SavedChargeEditor: { chargeId: string };
   RateCards: undefined;
-  RateCardEditor: { rateCardId: string };
+  RateCardEditor: { rateCardId: string; isNew?: boolean };
   Upgrade: { reason?: UpgradeReason } | undefined;
   Legal: { page: 'terms' | 'privacy' };
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { createStyles, RADII, SPACING } from '@/components/theme';
@@ -33,6 +33,9 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

@@ -9,6 +9,8 @@ export const NAME_REQUIRED_MESSAGE = 'Enter a name';
 
 interface NameFieldProps extends FieldProps {
   value: string;
+  /** For a suggested name, which typing replaces. */
+  selectTextOnFocus?: boolean;
   onChange(value: string): boolean | void;
 }
 

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
+
+/** The bottom bar of a list whose main action adds an entry. */
+export function AddBar({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  return (
+    <BottomBar>
+      <Button label={label} icon="plus" onPress={onPress} style={styles.button} />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

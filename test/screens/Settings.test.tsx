@@ -1,0 +1,199 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_BOX_SIZES, EXAMPLE_RATE_CARD } from '@/data/defaults';
+import type { Settings } from '@/types/settings';
+
+import { buildJob, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '../builders';
+import { readStoredTable } from '../support/readStoredTable';
+import { leaveField, press, renderApp, typeText } from '../support/renderApp';
+import type { StoredData } from '../support/seedRepository';
+
+async function openSettings(rowName: RegExp | null, data: StoredData = {}) {
+  const app = await renderApp(data);
+  await press('Settings');
+  if (rowName) await press(rowName);
+  return { ...app, readSettings: (): Promise<Settings> => readStoredTable(app, 'settings') };
+}
+
+describe('hub', () => {
+  it('shows the free jobs in use', async () => {
+    await openSettings(null, { jobs: [buildJob()] });
+
+    expect(screen.getByRole('button', { name: 'Free plan, 1 of 2 jobs used' })).toBeTruthy();
+  });
+
+  it('shows the date of the last backup', async () => {
+    await openSettings(null, { settings: buildSettings({ lastBackupAt: TEST_NOW }) });
+
+    expect(screen.getByText('Last backup 11 Jan 2027')).toBeTruthy();
+  });
+
+  it('shows box volumes in the chosen units', async () => {
+    await openSettings(/^Units/);
+
+    await press(/^Imperial/, 'radio');
+
+    expect(screen.getByText('1.4 cu ft · 2.5 cu ft · 3.9 cu ft')).toBeTruthy();
+  });
+});
+
+describe('company', () => {
+  it('saves each change at once, and shows it on the hub', async () => {
+    const app = await openSettings(/^Company/);
+
+    await typeText('Company name', ' Harbour Removals ');
+    expect(await app.readSettings()).toMatchObject({ companyName: 'Harbour Removals' });
+
+    await press('Done');
+    expect(screen.getByRole('button', { name: /^Company Harbour Removals/ })).toBeTruthy();
+  });
+
+  it('flags a malformed e-mail address only after the field is left', async () => {
+    await openSettings(/^Company/);
+
+    await typeText('E-mail', 'office@');
+    expect(screen.queryByRole('alert')).toBeNull();
+
+    await leaveField('E-mail');
+    expect(screen.getByRole('alert')).toHaveTextContent(/name@example.com/);
+  });
+
+  it('shows a picked logo with Pro', async () => {
+    const app = await openSettings(/^Company/, { entitlement: LIFETIME_ENTITLEMENT });
+    app.logoPicker.pickLogo.mockResolvedValue('bG9nbw==');
+
+    await press('Add logo');
+
+    expect(screen.getByLabelText('Your logo')).toHaveProp('source', {
+      uri: 'data:image/png;base64,bG9nbw==',
+    });
+  });
+
+  it('leads to Upgrade in place of the picker without Pro', async () => {
+    const app = await openSettings(/^Company/);
+
+    await press('Add logo');
+
+    expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeTruthy();
+    expect(app.logoPicker.pickLogo).not.toHaveBeenCalled();
+  });
+
+  it('removes a logo after Pro has lapsed', async () => {
+    const app = await openSettings(/^Company/, {
+      settings: buildSettings({ logoFileName: 'a.png' }),
+    });
+
+    await press('Remove logo');
+    await press('Remove logo');
+
+    expect(await app.readSettings()).toMatchObject({ logoFileName: null });
+  });
+});
+
+describe('quotes', () => {
+  it('saves the tax rate on the default card, which stays an example', async () => {
+    const app = await openSettings(/^Tax/);
+
+    await typeText('Tax rate', '8.875');
+
+    expect(await readStoredTable(app, 'rateCards')).toEqual([
+      { ...EXAMPLE_RATE_CARD, taxPct: 8.875 },
+    ]);
+  });
+
+  it('saves the contract fields', async () => {
+    const app = await openSettings(/^Quotes/);
+
+    await typeText('Tax name', 'GST');
+    await press('Fixed price', 'radio');
+    await typeText('Deposit', '30');
+    await typeText('Terms', 'Balance on delivery');
+    await typeText('Footer note', 'Thank you');
+    await press('US Letter', 'radio');
+
+    expect(await app.readSettings()).toMatchObject({
+      taxName: 'GST',
+      priceBasis: 'fixed',
+      depositPct: 30,
+      terms: 'Balance on delivery',
+      footerNote: 'Thank you',
+      paperSize: 'letter',
+    });
+  });
+
+  it('takes an emptied deposit as no deposit', async () => {
+    const app = await openSettings(/^Quotes/, { settings: buildSettings({ depositPct: 30 }) });
+
+    await typeText('Deposit', '');
+
+    expect(await app.readSettings()).toMatchObject({ depositPct: 0 });
+  });
+});
+
+describe('next quote number', () => {
+  async function typeQuoteNumber(text: string) {
+    const app = await openSettings(/^Quotes/, { lastQuoteNumber: 56 });
+    await press(/^Next quote number/);
+    await typeText('Next quote number', text);
+    return app;
+  }
+
+  it('stores only the confirmed number, not a typo before it', async () => {
+    const app = await typeQuoteNumber('12000');
+    await press('Done');
+    await press('Cancel');
+
+    await typeText('Next quote number', '1200');
+    await press('Done');
+    await press('Raise number');
+
+    expect(await app.readSettings()).toMatchObject({ nextQuoteNumber: 1200 });
+  });
+
+  it('refuses an issued number', async () => {
+    const app = await typeQuoteNumber('56');
+    expect(screen.getByRole('alert')).toHaveTextContent(/from 57 to/);
+
+    await press('Done');
+
+    expect(await app.readSettings()).toMatchObject({ nextQuoteNumber: 57 });
+  });
+});
+
+describe('currency', () => {
+  it('changes the currency and converts no amount', async () => {
+    await openSettings(/^Currency/);
+
+    await typeText('Search currencies', 'sterling');
+    await press(/^Pound Sterling/, 'radio');
+
+    expect(screen.getByText('Example rates · £40.00 per m³')).toBeTruthy();
+  });
+
+  it('says when nothing matches', async () => {
+    await openSettings(/^Currency/);
+
+    await typeText('Search currencies', 'doubloon');
+
+    expect(screen.getByText('No currency found')).toBeTruthy();
+  });
+});
+
+describe('box volumes', () => {
+  it('saves one size and leaves the others', async () => {
+    const app = await openSettings(/^Box volumes/);
+
+    await typeText('Small box', '0.05');
+
+    expect(await readStoredTable(app, 'boxSizes')).toEqual({ ...DEFAULT_BOX_SIZES, small: 0.05 });
+  });
+
+  it('resets a field that is being edited', async () => {
+    await openSettings(/^Box volumes/);
+    await typeText('Small box', '0.05');
+
+    await press('Use standard volumes');
+
+    expect(screen.getByLabelText('Small box')).toHaveDisplayValue('0.04');
+  });
+});
