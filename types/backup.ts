@@ -33,7 +33,7 @@ const commonHeaderSchema = z.object({
   boxSizes: boxSizesSchema,
 });
 
-const backupHeaderSchema = z.extend(commonHeaderSchema, {
+export const backupHeaderSchema = z.extend(commonHeaderSchema, {
   kind: z.literal('backup'),
   settings: z.omit(settingsSchema, { hasDepthSensor: true, lastBackupAt: true }),
   logoBase64: z.nullable(
@@ -51,6 +51,12 @@ const jobHeaderSchema = z.extend(commonHeaderSchema, {
 /** Every field of an exported file but `jobs`. */
 export const fileHeaderSchema = z.discriminatedUnion('kind', [backupHeaderSchema, jobHeaderSchema]);
 export type FileHeader = z.infer<typeof fileHeaderSchema>;
+
+/** A job as the phone holds it. */
+export interface StoredBundle extends JobBundle {
+  /** Revisions whose snapshot or signature is stored but cannot be read. */
+  unreadableQuoteIds: string[];
+}
 
 /** A full backup, or one shared job. */
 export type BackupFile = FileHeader & { jobs: JobBundle[] };

@@ -1,14 +1,9 @@
-import type { JobBundle } from '@/types/backup';
+import type { StoredBundle } from '@/types/backup';
 import type { ReadResult } from '@/types/repository';
 
 import { selectJob } from '../selectors/jobs';
 import { selectSignature, selectSnapshot } from '../selectors/quoteDocuments';
 import type { AppThunk } from '../types';
-
-export interface StoredBundle extends JobBundle {
-  /** Revisions whose snapshot or signature is stored but cannot be read. */
-  unreadableQuoteIds: string[];
-}
 
 async function readUnlessLoaded<Value>(
   loadedValue: Value | undefined,

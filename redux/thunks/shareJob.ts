@@ -9,6 +9,7 @@ import { selectBoxSizes, selectRateCard, selectSettings } from '../selectors/tab
 import { showToast } from '../slices/toast';
 import type { AppThunk, RootState } from '../types';
 import { deliverFile } from './deliverFile';
+import { writeExportFile } from './exportFile';
 import { readJobBundle } from './jobBundles';
 
 function showError(message: string): ReturnType<typeof showToast> {
@@ -29,11 +30,9 @@ function buildJobHeader(state: RootState, job: Job, now: Date): FileHeader {
 }
 
 function shareText(fileName: string, chunks: string[]): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { files }) => {
-    const file = await files.writeJsonFile(fileName, chunks).catch(() => null);
-    if (file) return dispatch(deliverFile(file, 'share'));
-    dispatch(showError('Could not create the file. Free up some space and try again.'));
-    return false;
+  return async (dispatch) => {
+    const file = await dispatch(writeExportFile(fileName, chunks));
+    return file !== null && dispatch(deliverFile(file, 'share'));
   };
 }
 

@@ -1,0 +1,23 @@
+import type { JobBundle } from '@/types/backup';
+import type { Job } from '@/types/job';
+import { hashText } from '@/utils/hashText';
+
+import { markName } from './markName';
+
+/** Keeps the creation time, so the copy is listed beside its original, within 80 characters. */
+const ID_PREFIX_LENGTH = 60;
+
+/** Returns the same id for the same version of a job, so a repeated restore finds its copy. */
+export function getCopyId({ id, versionVector }: Job): string {
+  const edits = Object.entries(versionVector).map(([launchId, count]) => `${launchId}:${count}`);
+  return `${id.slice(0, ID_PREFIX_LENGTH)}-${hashText([id, ...edits.sort()].join(' '))}`;
+}
+
+export function copyBundle({ job, snapshots, signatures }: JobBundle): JobBundle {
+  const jobId = getCopyId(job);
+  return {
+    job: { ...job, id: jobId, customerName: markName(job.customerName, 'restored copy') },
+    snapshots: snapshots.map((snapshot) => ({ ...snapshot, jobId })),
+    signatures: signatures.map((signature) => ({ ...signature, jobId })),
+  };
+}

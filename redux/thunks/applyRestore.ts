@@ -1,0 +1,125 @@
+import { compareJob, getResolution, mergeJob } from '@/domain/backup/mergeJob';
+import {
+  checkTableLimits,
+  getLastQuoteNumber,
+  mergeTables,
+  type TableMerge,
+} from '@/domain/backup/mergeTables';
+import { PROBLEMS } from '@/domain/backup/problems';
+import type { BackupFile, JobBundle, ProgressListener } from '@/types/backup';
+import type { Repository, Tables } from '@/types/repository';
+import type { RestoreChoices, RestorePlan, RestoreProblem } from '@/types/restore';
+import { mapInBatches } from '@/utils/mapInBatches';
+
+import { selectJobCount } from '../selectors/jobs';
+import { selectIsImportBlocked, selectPhoneTables } from '../selectors/restore';
+import { selectUnreadableTables } from '../selectors/storage';
+import { setTables } from '../slices/tables';
+import type { AppThunk } from '../types';
+import { reloadJobs } from './jobList';
+import { readPhoneVersion } from './planRestore';
+import { retrySaves } from './saves';
+
+function storeTables(tables: Partial<Tables>): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(setTables(tables));
+    if (!(await dispatch(retrySaves()))) {
+      throw new Error(`Write of tables ${Object.keys(tables).join(', ')} failed`);
+    }
+  };
+}
+
+function restoreTables(file: BackupFile, merge: TableMerge): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { files }) => {
+    const phone = getState().tables;
+    const { logoFileName } = merge.settings;
+    const isFileLogo = file.kind === 'backup' && logoFileName === file.settings.logoFileName;
+    if (isFileLogo && logoFileName && file.logoBase64) {
+      await files.writeLogo(logoFileName, file.logoBase64);
+    }
+
+    const lastQuoteNumber = Math.max(phone.lastQuoteNumber, getLastQuoteNumber(file));
+    const isWholePhone = file.kind === 'backup' && selectJobCount(getState()) === 0;
+    const settings = {
+      ...merge.settings,
+      nextQuoteNumber: Math.max(phone.settings.nextQuoteNumber, lastQuoteNumber + 1),
+      lastBackupAt: phone.settings.lastBackupAt ?? (isWholePhone ? file.exportedAt : null),
+    };
+    // Rates come second: stored alone, they would make the phone's currency count as chosen.
+    await dispatch(storeTables({ settings, lastQuoteNumber }));
+    await dispatch(storeTables({ rateCards: merge.rateCards, boxSizes: merge.boxSizes }));
+
+    const previousLogoName = phone.settings.logoFileName;
+    if (previousLogoName && previousLogoName !== logoFileName) {
+      // An unreferenced logo file is never read.
+      await files.deleteLogo(previousLogoName).catch(() => undefined);
+    }
+  };
+}
+
+/** Writes the job last, so it never references a child that is not stored. */
+async function writeBundle(repository: Repository, bundle: JobBundle): Promise<void> {
+  for (const snapshot of bundle.snapshots) await repository.writeSnapshot(snapshot);
+  for (const signature of bundle.signatures) await repository.writeSignature(signature);
+  await repository.writeJob(bundle.job);
+}
+
+function restoreJobs(
+  plan: RestorePlan,
+  choices: RestoreChoices,
+  { getRateCardId }: TableMerge,
+  onProgress: ProgressListener,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { repository, launchId }) => {
+    const changedJobs = plan.jobs.filter(({ outcome }) => outcome !== 'leave');
+    const touchedJobIds: string[] = [];
+    try {
+      await mapInBatches(changedJobs, onProgress, async ({ bundle, outcome }) => {
+        const job = { ...bundle.job, rateCardId: getRateCardId(bundle.job) };
+        const phoneVersion = await dispatch(readPhoneVersion(job));
+        if (compareJob(phoneVersion, bundle) !== outcome) {
+          throw new Error(`Job ${job.id} no longer has the planned outcome ${outcome}`);
+        }
+        const resolution = getResolution(choices, job.id);
+        for (const merged of mergeJob(phoneVersion, { ...bundle, job }, resolution, launchId)) {
+          // Recorded first: a rejected write may still have been stored.
+          touchedJobIds.push(merged.job.id);
+          await writeBundle(repository, merged);
+        }
+      });
+    } finally {
+      await dispatch(reloadJobs(touchedJobIds));
+    }
+  };
+}
+
+/**
+ * Stores the counter and the tables, then each job. Resolves to null on success. After a problem or
+ * a kill, planning and applying the same file restores the rest.
+ */
+export function applyRestore(
+  plan: RestorePlan,
+  choices: RestoreChoices,
+  onProgress: ProgressListener,
+): AppThunk<Promise<RestoreProblem | null>> {
+  return async (dispatch, getState, { clock, locale }) => {
+    // A pending write would replace a restored job.
+    if (!(await dispatch(retrySaves()))) return PROBLEMS.unsavedChanges;
+
+    const state = getState();
+    const unreadableNames = Object.keys(selectUnreadableTables(state));
+    if (unreadableNames.some((name) => name !== 'entitlement')) return PROBLEMS.unreadableTables;
+    if (selectIsImportBlocked(state, plan, clock.getNow())) return PROBLEMS.jobLimit;
+    const merge = mergeTables(selectPhoneTables(state, locale), plan, choices);
+    const limitProblem = checkTableLimits(merge);
+    if (limitProblem) return limitProblem;
+
+    try {
+      await dispatch(restoreTables(plan.file, merge));
+      await dispatch(restoreJobs(plan, choices, merge, onProgress));
+      return null;
+    } catch {
+      return PROBLEMS.interrupted;
+    }
+  };
+}

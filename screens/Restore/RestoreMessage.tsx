@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { StateMessage } from '@/components/common/StateMessage';
+
+interface RestoreMessageProps extends ComponentProps<typeof StateMessage> {
+  buttonLabel: string;
+  onPress(): void;
+}
+
+/** A step that has one message and one way on. */
+export function RestoreMessage({
+  buttonLabel,
+  onPress,
+  ...messageProps
+}: RestoreMessageProps): ReactNode {
+  return (
+    <>
+      <ScreenBody>
+        <StateMessage {...messageProps} />
+      </ScreenBody>
+      <BottomBar>
+        <Button label={buttonLabel} onPress={onPress} style={styles.button} />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});
