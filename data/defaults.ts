@@ -2,7 +2,7 @@ import type { Entitlement } from '@/types/billing';
 import type { JobDetails } from '@/types/job';
 import type { RateCard } from '@/types/price';
 import type { BoxSizes } from '@/types/room';
-import type { Settings } from '@/types/settings';
+import type { Settings, Vehicle } from '@/types/settings';
 
 export const DEFAULT_BOX_SIZES: BoxSizes = { small: 0.04, medium: 0.07, large: 0.11 };
 
@@ -47,7 +47,14 @@ export const BLANK_JOB_DETAILS: Omit<JobDetails, 'rateCardId'> = {
   discountPct: 0,
 };
 
-/** A fresh install replaces `currency` and `paperSize` with those of the device region. */
+export const NORTH_AMERICAN_VEHICLES: Vehicle[] = [
+  { id: 'truck-10-ft', name: '10 ft truck', grossVolumeM3: 11.4, payloadKg: 1275 },
+  { id: 'truck-15-ft', name: '15 ft truck', grossVolumeM3: 21.6, payloadKg: 2895 },
+  { id: 'truck-20-ft', name: '20 ft truck', grossVolumeM3: 28.8, payloadKg: 2585 },
+  { id: 'truck-26-ft', name: '26 ft truck', grossVolumeM3: 47.6, payloadKg: 4085 },
+];
+
+/** A fresh install takes `currency`, `paperSize` and `vehicles` from the device region. */
 export const DEFAULT_SETTINGS: Settings = {
   companyName: '',
   companyAddress: '',
@@ -68,10 +75,6 @@ export const DEFAULT_SETTINGS: Settings = {
     { id: 'long-van', name: 'Long high-roof van', grossVolumeM3: 14.5, payloadKg: 1200 },
     { id: 'luton', name: 'Luton, 3.5 t', grossVolumeM3: 18, payloadKg: 1000 },
     { id: 'truck-7-5-t', name: '7.5 t truck', grossVolumeM3: 34, payloadKg: 3000 },
-    { id: 'truck-10-ft', name: '10 ft truck', grossVolumeM3: 11.4, payloadKg: 1275 },
-    { id: 'truck-15-ft', name: '15 ft truck', grossVolumeM3: 21.6, payloadKg: 2895 },
-    { id: 'truck-20-ft', name: '20 ft truck', grossVolumeM3: 28.8, payloadKg: 2585 },
-    { id: 'truck-26-ft', name: '26 ft truck', grossVolumeM3: 47.6, payloadKg: 4085 },
   ],
   savedCharges: [
     { id: 'piano', label: 'Piano', unitPrice: 350 },

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  text: { width: '100%', maxWidth: 340 },
+  text: { width: '100%', maxWidth: 300 },
   buttons: { width: '100%', maxWidth: 260, gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -4,15 +4,15 @@ import { convertDigitsToAscii } from '@/utils/parseDecimal';
 
 const emailSchema = z.email({ pattern: z.regexes.unicodeEmail });
 
+/** A slash within the first 6 digits follows an area code. A later one starts a second number. */
+const FIRST_NUMBER_PATTERN = /\+?(?:(?:\d\s*){2,6}\/\s*)?\d[\d\s().\u2010-\u2015-]*/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
 /** Returns the first number in `phone` as digits with an optional plus, or null when it has none. */
 export function parsePhoneNumber(phone: string): string | null {
-  // The trunk prefix in "+44 (0)20" is not dialled. An extension or a second number is left out.
+  // The trunk prefix in "+44 (0)20" is not dialled.
   const text = convertDigitsToAscii(phone).replace(/(\+\d+\s*)\(0\)/, '$1');
-  const number = /\+?\d[\d\s().\-/\u2010-\u2015]*/
-    .exec(text.split(' / ')[0] ?? '')?.[0]
-    .replace(/[^+\d]/g, '');
+  const number = FIRST_NUMBER_PATTERN.exec(text)?.[0].replace(/[^+\d]/g, '');
 
   return number && number.length >= MIN_PHONE_DIGIT_COUNT ? number : null;
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/data/defaults';
+import { DEFAULT_SETTINGS, NORTH_AMERICAN_VEHICLES } from '@/data/defaults';
 import { currencyCodeSchema } from '@/types/primitives';
 import type { DeviceLocale } from '@/types/services';
 import type { Settings } from '@/types/settings';
@@ -12,5 +12,9 @@ export function createDefaultSettings({ currencyCode, regionCode }: DeviceLocale
     ...DEFAULT_SETTINGS,
     currency: currencyCodeSchema.safeParse(currencyCode).data ?? DEFAULT_SETTINGS.currency,
     paperSize: regionCode && LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4',
+    vehicles:
+      regionCode === 'US' || regionCode === 'CA'
+        ? NORTH_AMERICAN_VEHICLES
+        : DEFAULT_SETTINGS.vehicles,
   };
 }

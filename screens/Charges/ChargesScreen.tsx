@@ -28,7 +28,7 @@ import { ChargeCard } from './ChargeCard';
 export function ChargesScreen({ navigation, route }: ScreenProps<'Charges'>): ReactNode {
   const { jobId } = route.params;
   const dispatch = useAppDispatch();
-  const { formatMoney, formatRate } = useFormatter();
+  const { formatMoney } = useFormatter();
   const job = useAppSelector((state) => selectJob(state, jobId));
   const price = useAppSelector((state) => selectJobPrice(state, jobId));
   const { savedCharges } = useAppSelector(selectSettings);
@@ -58,7 +58,7 @@ export function ChargesScreen({ navigation, route }: ScreenProps<'Charges'>): Re
                 key={charge.id}
                 role="button"
                 icon="plus"
-                label={`${charge.label} ${formatRate(charge.unitPrice)}`}
+                label={charge.label}
                 onPress={() => dispatch(addCharge(jobId, charge))}
               />
             ))}

@@ -28,7 +28,7 @@ export function TransportCard({ jobId }: { jobId: string }): ReactNode {
     ? {
         title:
           plan.loadCount > 1 ? `${plan.vehicle.name} · ${plan.loadCount} loads` : plan.vehicle.name,
-        subtitle: `${Math.ceil(plan.fillFraction * 100)}% full · ${weight}`,
+        subtitle: `${Math.max(1, Math.round(plan.fillFraction * 100))}% full · ${weight}`,
       }
     : { title: 'Add your vehicles', subtitle: `This load weighs ${weight}` };
 
@@ -42,7 +42,7 @@ export function TransportCard({ jobId }: { jobId: string }): ReactNode {
       <ListRow
         icon="warehouse"
         title={`Storage unit: ${solidUnit}`}
-        subtitle={`${aisleUnit === solidUnit ? 'With room for an aisle' : `${aisleUnit} with an aisle`} · PDF without prices`}
+        subtitle={`${aisleUnit === solidUnit ? 'With room for an aisle' : `${aisleUnit} with an aisle`}\nShare the inventory without prices`}
         onPress={() =>
           navigation.navigate('DocumentPreview', { jobId, document: 'storageInventory' })
         }

@@ -34,7 +34,7 @@ it.each(['crewSheet', 'storageInventory'] as const)('prints no price on the %s',
 describe('the crew sheet', () => {
   it.each([
     'Moving from Quay Road Floor 2, no lift',
-    'Pieces 12 Est. weight 1,344 kg Suggested vehicle 15 ft truck',
+    'Pieces 12 Est. weight 1,344 kg Suggested vehicle 7.5 t truck',
     'Services Packing Piano',
     'Crew notes Park in the yard. Customer notes We arrive at 8.',
   ])('prints %j', (expected) => {

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildJob } from '../builders';
+import {
+  changeAppState,
+  leaveField,
+  openJob,
+  press,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
+
+describe('start-up', () => {
+  it('shows Retry, not the empty state, when the load fails', async () => {
+    const app = await renderApp({ jobs: [buildJob()] });
+
+    app.repository.shouldFailReads = true;
+    await app.restartApp();
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText(/No jobs yet/)).toBeNull();
+  });
+
+  it('shows Jobs after a successful Retry', async () => {
+    const app = await renderApp({ jobs: [buildJob()] });
+    app.repository.shouldFailReads = true;
+    await app.restartApp();
+
+    app.repository.shouldFailReads = false;
+    await press('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Jobs' })).toBeOnTheScreen();
+  });
+});
+
+describe('render error', () => {
+  it('shows a recovery screen that leads back to Jobs', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    function BrokenViewer(): never {
+      throw new Error('PdfViewer failed to render');
+    }
+    await renderApp({ jobs: [buildJob()], services: { PdfViewer: BrokenViewer } });
+    await openJob();
+    await press('Quote');
+
+    await press('Back to jobs');
+
+    expect(screen.getByRole('button', { name: /^Lena Hartmann/ })).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});
+
+describe('failed save', () => {
+  async function failEdit() {
+    const app = await renderApp({ jobs: [buildJob()] });
+    await openJob();
+    await press('Edit job');
+    app.repository.shouldFailWrites = true;
+    await typeText('Customer name', 'Lena Okafor');
+    await leaveField('Customer name');
+    return app;
+  }
+
+  it('keeps the value and says that it is not saved', async () => {
+    await failEdit();
+
+    expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('Lena Okafor');
+  });
+
+  it.each([
+    ['Retry', () => press('Retry')],
+    ['backgrounding', () => changeAppState('background')],
+  ])('stores the value after %s', async (_trigger, retrySave) => {
+    const app = await failEdit();
+
+    app.repository.shouldFailWrites = false;
+    await retrySave();
+    await app.restartApp();
+
+    expect(screen.getByRole('button', { name: /^Lena Okafor/ })).toBeOnTheScreen();
+  });
+});

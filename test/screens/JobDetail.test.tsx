@@ -1,0 +1,198 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Job } from '@/types/job';
+
+import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '../builders';
+import { buildIssuedQuote } from '../builders/quotes';
+import { readStoredJobs } from '../support/readStoredJobs';
+import { openJob, press, renderApp, typeText } from '../support/renderApp';
+
+const ROOMS = [buildRoom({ items: [buildItem({ qty: 20 })] })];
+
+async function openDetail(overrides: Partial<Job> = {}) {
+  const app = await renderApp({
+    jobs: [buildJob({ rooms: ROOMS, ...overrides })],
+    rateCards: [buildRateCard()],
+  });
+  await openJob(overrides.customerName === '' ? 'Unnamed job' : undefined);
+  return app;
+}
+
+describe('Job Detail', () => {
+  it('lists each room with its volume', async () => {
+    await openDetail();
+
+    expect(screen.getByRole('button', { name: /^Living room/ })).toHaveTextContent(/20\.00 m³/);
+  });
+
+  it('names the smallest vehicle with its fill level and the weight', async () => {
+    await openDetail();
+
+    expect(screen.getByRole('button', { name: /^7.5 t truck/ })).toHaveTextContent(
+      /69% full · about 2,240 kg/,
+    );
+  });
+
+  it('leads to the name field, and issues nothing, when the customer name is empty', async () => {
+    const app = await openDetail({ customerName: '' });
+
+    await press('Quote');
+
+    expect(screen.getByText('Enter the customer’s name to make a quote')).toBeOnTheScreen();
+    expect(app.repository.snapshots.size).toBe(0);
+  });
+
+  it('sets the status by hand', async () => {
+    const app = await openDetail();
+
+    await press(/^Status/);
+    await press(/^Accepted/, 'radio');
+
+    expect(await readStoredJobs(app.repository)).toMatchObject([{ status: 'accepted' }]);
+  });
+
+  it('duplicates a room', async () => {
+    await openDetail();
+
+    await press('More');
+    await press('Duplicate a room');
+    await press(/^Living room/);
+
+    expect(screen.getByLabelText('Volume 40.0 m³')).toBeOnTheScreen();
+  });
+
+  it('duplicates a job as a draft', async () => {
+    const app = await openDetail({ status: 'done' });
+
+    await press('More');
+    await press('Duplicate job');
+
+    expect(await readStoredJobs(app.repository)).toMatchObject([
+      { status: 'draft' },
+      { status: 'done' },
+    ]);
+  });
+
+  it('counts a duplicate against the free limit', async () => {
+    const app = await renderApp({ jobs: [buildJob(), buildJob({ customerName: 'Okafor' })] });
+    await openJob();
+
+    await press('More');
+    await press('Duplicate job');
+
+    expect(screen.getByText('Roomtally Pro')).toBeOnTheScreen();
+    expect(await app.repository.listJobIds()).toHaveLength(2);
+  });
+
+  it.each([
+    ['Call', 'tel:07700900123'],
+    ['Text', 'sms:07700900123'],
+    ['Send e-mail', 'mailto:lena@example.com'],
+  ])('opens the phone’s own app for %s', async (name, expectedUrl) => {
+    const app = await openDetail({ phone: '07700 900123', email: 'lena@example.com' });
+
+    await press(name);
+
+    expect(app.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it('says when no app can make a call', async () => {
+    const app = await openDetail({ phone: '07700 900123' });
+    app.links.openUrl.mockRejectedValue(new Error('No handler'));
+
+    await press('Call');
+
+    expect(screen.getByText('No app on this device can make a call')).toBeOnTheScreen();
+  });
+});
+
+describe('review card', () => {
+  it('adds the box estimate in one tap', async () => {
+    await openDetail();
+
+    await press('Add 12 boxes');
+
+    expect(screen.getByLabelText('Pieces 32')).toBeOnTheScreen();
+  });
+
+  it('shows the next finding after a dismissal', async () => {
+    await openDetail();
+
+    await press('Dismiss');
+
+    expect(screen.queryByText('Living room has no boxes')).toBeNull();
+    expect(screen.getByText('No loft, garage or garden')).toBeOnTheScreen();
+  });
+});
+
+describe('charges and discount', () => {
+  it('prices a saved charge and a discount', async () => {
+    await openDetail();
+
+    await press(/^Charges and discount/);
+    await press('Piano');
+    await typeText('Discount', '10');
+    await press(/^Done/);
+
+    expect(screen.getByLabelText('Total €855.00')).toBeOnTheScreen();
+  });
+
+  it('raises the quantity when a saved charge is added again', async () => {
+    await openDetail();
+
+    await press(/^Charges and discount/);
+    await press('Piano');
+    await press('Piano');
+
+    expect(screen.getByLabelText('Quantity of Piano')).toHaveDisplayValue('2');
+  });
+
+  it('removes a charge', async () => {
+    await openDetail({ extraCharges: [{ id: 'piano', label: 'Piano', qty: 1, unitPrice: 350 }] });
+
+    await press(/^Charges and discount/);
+    await press('Remove Piano');
+
+    expect(screen.getByRole('button', { name: 'Done · €600.00' })).toBeOnTheScreen();
+  });
+});
+
+describe('outdated quote', () => {
+  async function openAfterRateRise(status: Job['status']) {
+    const { job, snapshot } = buildIssuedQuote(buildJob({ rooms: ROOMS }));
+    const app = await renderApp({
+      jobs: [{ ...job, status }],
+      snapshots: [snapshot],
+      settings: buildSettings({ nextQuoteNumber: snapshot.number + 1 }),
+      rateCards: [buildRateCard({ pricePerM3: 50 })],
+    });
+    await openJob();
+    return app;
+  }
+
+  it('shows both totals', async () => {
+    await openAfterRateRise('quoted');
+
+    expect(screen.getByText('Quoted €600.00 · now €1,000.00')).toBeOnTheScreen();
+  });
+
+  it('asks before it updates an accepted job', async () => {
+    const app = await openAfterRateRise('accepted');
+
+    await press('Update quote');
+
+    expect(screen.getByText('Update the quote?')).toBeOnTheScreen();
+    expect(app.repository.snapshots.size).toBe(1);
+  });
+
+  it('adds a revision and leaves an accepted status alone', async () => {
+    const app = await openAfterRateRise('accepted');
+
+    await press('Update quote');
+    await press('Update quote');
+
+    expect(await readStoredJobs(app.repository)).toMatchObject([
+      { status: 'accepted', quotes: [{ total: 600 }, { total: 1000, revision: 2 }] },
+    ]);
+  });
+});
