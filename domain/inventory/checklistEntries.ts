@@ -1,8 +1,7 @@
-import { matchSorter } from 'match-sorter';
-
 import { HANDLING_FLAGS } from '@/data/itemLabels';
 import type { Job } from '@/types/job';
 import type { Room } from '@/types/room';
+import { filterByWords } from '@/utils/filterByWords';
 
 import { BOX_LABELS } from './boxes';
 import { countLoadedUnits, getChecklistRows, type ChecklistRow } from './checklistRows';
@@ -24,19 +23,6 @@ export function describeHandling(row: ChecklistRow): string {
   return [...handling.map((flag) => HANDLING_FLAGS[flag].label), note].filter(Boolean).join('. ');
 }
 
-/** Returns the rows that contain every word of `query`, in their original order. */
-function searchRows(rows: ChecklistRow[], room: Room, query: string): ChecklistRow[] {
-  return (query.match(/\S+/g) ?? []).reduce<ChecklistRow[]>(
-    (matches, word) =>
-      matchSorter(matches, word, {
-        keys: [(row) => `${getRowName(row)} ${room.name} ${describeHandling(row)}`],
-        threshold: matchSorter.rankings.CONTAINS,
-        sorter: (rankedRows) => rankedRows,
-      }),
-    rows,
-  );
-}
-
 /** The entries do not depend on ticks, so a tick leaves the list's data unchanged. */
 export function listChecklistEntries(
   rooms: Room[],
@@ -45,7 +31,12 @@ export function listChecklistEntries(
 ): ChecklistEntry[] {
   return rooms.flatMap((room) => {
     const rows = getChecklistRows(room);
-    const visibleRows = searchRows(rows, room, query).filter((row) => !hiddenRowIds?.has(row.id));
+    const matches = filterByWords(
+      rows,
+      query,
+      (row) => `${getRowName(row)} ${room.name} ${describeHandling(row)}`,
+    );
+    const visibleRows = matches.filter((row) => !hiddenRowIds?.has(row.id));
     if (visibleRows.length === 0) return [];
 
     const rowEntries = visibleRows.map((row, index): ChecklistEntry => ({

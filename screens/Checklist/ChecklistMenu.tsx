@@ -57,7 +57,7 @@ export function ChecklistMenu({
           isDestructive
           icon="restore"
           title="Reset the checklist?"
-          message={`This clears ${formatCount(loadedCount, 'tick')}. The inventory stays as it is.`}
+          message={`This clears ${formatCount(loadedCount, 'tick')}. The inventory does not change.`}
           confirmLabel="Reset"
           onConfirm={() => {
             setOverlay(null);

@@ -6,7 +6,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { LoadedIllustration } from '@/components/illustrations/LoadedIllustration';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectJob } from '@/redux/selectors/jobs';
-import { editJob } from '@/redux/thunks/editJob';
+import { updateJobDetails } from '@/redux/thunks/jobDetails';
 
 interface CompletedStateProps {
   jobId: string;
@@ -28,7 +28,7 @@ export function CompletedState({ jobId, onReview }: CompletedStateProps): ReactN
           <Button
             icon="check"
             label="Mark job done"
-            onPress={() => dispatch(editJob(jobId, (job) => (job.status = 'done')))}
+            onPress={() => dispatch(updateJobDetails(jobId, { status: 'done' }))}
           />
         )}
         <Button variant="secondary" label="Review the list" onPress={onReview} />

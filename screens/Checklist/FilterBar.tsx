@@ -31,7 +31,7 @@ export function FilterBar({ jobId, filter }: FilterBarProps): ReactNode {
         />
       </View>
       <IconButton
-        icon={isSearching ? 'magnify-close' : 'magnify'}
+        icon={isSearching ? 'close' : 'magnify'}
         label={isSearching ? 'Close search' : 'Search'}
         onPress={() => filter.setQuery(isSearching ? null : '')}
       />

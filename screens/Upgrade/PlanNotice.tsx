@@ -9,6 +9,8 @@ import { toCalendarDate } from '@/utils/dates';
 import { REASON_MESSAGES } from './messages';
 import { CANCELLATION_TEXT } from './plans';
 
+const KEPT_DATA_TEXT = 'Your jobs and quotes are safe.';
+
 interface PlanNoticeProps {
   status: PlanStatus;
   reason: UpgradeReason | undefined;
@@ -20,15 +22,14 @@ export function PlanNotice({ status, reason }: PlanNoticeProps): ReactNode {
 
   switch (status.kind) {
     case 'free':
-      return reason && <Notice {...REASON_MESSAGES[reason]} />;
+      return reason && <Notice tone="neutral" icon="lock-outline" {...REASON_MESSAGES[reason]} />;
     case 'lapsed':
       return (
         <Notice
+          tone="neutral"
           icon="timer-sand-complete"
           title="Your Pro plan has ended"
-          message={`Your jobs and quotes are kept. ${
-            reason === 'jobLimit' ? REASON_MESSAGES.jobLimit.message : 'Choose a plan to continue.'
-          }`}
+          message={reason ? `${KEPT_DATA_TEXT} ${REASON_MESSAGES[reason].title}.` : KEPT_DATA_TEXT}
         />
       );
     case 'gracePeriod':

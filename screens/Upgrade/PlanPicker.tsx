@@ -6,7 +6,7 @@ import { SPACING } from '@/components/theme';
 import type { Offer, Product } from '@/types/billing';
 
 import { PlanOption } from './PlanOption';
-import { describePayment } from './plans';
+import { describeRenewal } from './plans';
 
 interface PlanPickerProps {
   offers: Offer[];
@@ -40,8 +40,8 @@ export function PlanPicker({
         />
       ))}
       {selectedOffer && (
-        <AppText variant="caption" color="textSecondary" align="center" style={styles.payment}>
-          {describePayment(selectedOffer, isSubscribed)}
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.renewal}>
+          {describeRenewal(selectedOffer, isSubscribed)}
         </AppText>
       )}
     </View>
@@ -50,5 +50,5 @@ export function PlanPicker({
 
 const styles = StyleSheet.create({
   plans: { gap: SPACING.sm },
-  payment: { marginTop: SPACING.xs },
+  renewal: { marginTop: SPACING.xs },
 });

@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BottomBar } from '@/components/common/BottomBar';
-import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
 import { TextButton } from '@/components/common/TextButton';
@@ -22,6 +19,7 @@ import { OffersFallback } from './OffersFallback';
 import { PlanNotice } from './PlanNotice';
 import { PlanPicker } from './PlanPicker';
 import { listOtherOffers } from './plans';
+import { PurchaseBar } from './PurchaseBar';
 import { UpgradeHeader } from './UpgradeHeader';
 import { useOffers } from './useOffers';
 import { useStoreRequest } from './useStoreRequest';
@@ -30,17 +28,17 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
   const { clock } = useServices();
   const { isPro } = useAccess();
   const entitlement = useAppSelector(selectEntitlement);
+  const activeProduct = isPro ? entitlement.product : null;
   const [offersState, reloadOffers] = useOffers();
-  const { pendingRequest, message, sendRequest } = useStoreRequest();
+  const { pendingRequest, message, sendRequest } = useStoreRequest(activeProduct);
   const [product, setProduct] = useState<Product | null>(isPro ? null : 'yearly');
 
   const status = getPlanStatus(entitlement, clock.getNow());
   const hasSucceeded = message?.tone === 'success';
   const isSelling = !hasSucceeded && status.kind !== 'lifetime';
   const offers = Array.isArray(offersState) && isSelling ? offersState : [];
-  const otherOffers = listOtherOffers(offers, isPro ? entitlement.product : null);
+  const otherOffers = listOtherOffers(offers, activeProduct);
   const selectedOffer = otherOffers.find((offer) => offer.product === product);
-  const isPurchasing = pendingRequest !== null && pendingRequest !== 'restore';
 
   return (
     <Screen>
@@ -81,29 +79,15 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
           />
         </View>
       </ScrollView>
-      <BottomBar>
-        {message && !hasSucceeded && (
-          <View style={styles.fullWidth}>
-            <Notice {...message} />
-          </View>
-        )}
-        {selectedOffer ? (
-          <Button
-            label={isPurchasing ? 'Waiting for the store' : 'Continue'}
-            isBusy={isPurchasing}
-            isDisabled={pendingRequest === 'restore'}
-            style={styles.fullWidth}
-            onPress={() => sendRequest(selectedOffer.product)}
-          />
-        ) : (
-          <Button
-            label={isPro ? 'Done' : 'Not now'}
-            variant={isPro ? 'primary' : 'secondary'}
-            style={styles.fullWidth}
-            onPress={navigation.goBack}
-          />
-        )}
-      </BottomBar>
+      <PurchaseBar
+        offer={selectedOffer}
+        message={hasSucceeded ? null : message}
+        pendingRequest={pendingRequest}
+        isPro={isPro}
+        isLoadingOffers={offersState === 'loading'}
+        onPurchase={sendRequest}
+        onClose={navigation.goBack}
+      />
     </Screen>
   );
 }
@@ -112,5 +96,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   body: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.lg },
   links: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },
-  fullWidth: { width: '100%' },
 });

@@ -15,12 +15,12 @@ export interface StoreMessage {
 export const FAILURE_MESSAGES: Record<BillingFailure, StoreMessage> = {
   unreachable: {
     title: 'Needs a connection',
-    message: 'The store did not answer. Go online and try again.',
+    message: 'The store did not answer.',
     tone: 'warning',
     icon: 'wifi-off',
   },
   refused: {
-    title: 'The store refused',
+    title: 'The store declined',
     message: 'Nothing has changed. Check your store account and try again.',
     tone: 'danger',
   },
@@ -62,23 +62,17 @@ export const RESTORE_MESSAGES: Record<RestoreOutcome, StoreMessage> = {
   },
 };
 
-export const REASON_MESSAGES: Record<UpgradeReason, StoreMessage> = {
+export const REASON_MESSAGES: Record<UpgradeReason, Pick<StoreMessage, 'title' | 'message'>> = {
   jobLimit: {
     title: `Free keeps ${FREE_JOB_LIMIT} jobs`,
-    message: 'Get Pro to add another, or delete one to make room.',
-    tone: 'warning',
-    icon: 'lock-outline',
+    message: 'Get Pro, or delete a job to make room.',
   },
   logo: {
     title: 'Your logo comes with Pro',
     message: 'It prints on every quote, earlier ones too.',
-    tone: 'warning',
-    icon: 'lock-outline',
   },
   rateCards: {
     title: 'More rate cards come with Pro',
     message: 'On Free you can edit the default card.',
-    tone: 'warning',
-    icon: 'lock-outline',
   },
 };

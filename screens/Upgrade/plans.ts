@@ -1,10 +1,11 @@
 import type { Offer, Product } from '@/types/billing';
 
-export const PLANS: Record<Product, { name: string; billingPeriod: string }> = {
-  yearly: { name: 'Yearly', billingPeriod: 'Billed once a year' },
-  monthly: { name: 'Monthly', billingPeriod: 'Billed every month' },
-  lifetime: { name: 'Lifetime', billingPeriod: 'Pay once' },
-};
+export const PLANS: Record<Product, { name: string; billingPeriod: string; priceSuffix: string }> =
+  {
+    yearly: { name: 'Yearly', billingPeriod: 'Billed once a year', priceSuffix: 'a year' },
+    monthly: { name: 'Monthly', billingPeriod: 'Billed every month', priceSuffix: 'a month' },
+    lifetime: { name: 'Lifetime', billingPeriod: 'Pay once', priceSuffix: 'once' },
+  };
 
 export const CANCELLATION_TEXT =
   'To cancel, open Subscriptions in your store account at least 24 hours before a renewal.';
@@ -16,11 +17,13 @@ export function listOtherOffers(offers: Offer[], currentProduct: Product | null)
     .flatMap((product) => offers.filter((offer) => offer.product === product));
 }
 
-export function describePayment({ product, price }: Offer, isSubscribed: boolean): string {
-  if (product === 'lifetime') {
-    const reminder = isSubscribed ? ' Your subscription continues until you cancel it.' : '';
-    return `One payment of ${price}, with no renewal.${reminder}`;
-  }
-  const period = product === 'yearly' ? 'year' : 'month';
-  return `Renews automatically at ${price} a ${period}. ${CANCELLATION_TEXT}`;
+export function describePrice({ product, price }: Offer): string {
+  return `${PLANS[product].name} · ${price} ${PLANS[product].priceSuffix}`;
+}
+
+export function describeRenewal({ product }: Offer, isSubscribed: boolean): string {
+  if (product !== 'lifetime') return `Renews automatically. ${CANCELLATION_TEXT}`;
+  return isSubscribed
+    ? `Your subscription continues until you cancel it. ${CANCELLATION_TEXT}`
+    : 'One payment, with no renewal.';
 }

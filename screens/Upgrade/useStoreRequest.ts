@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectEntitlement } from '@/redux/selectors/tables';
+import { useAppDispatch } from '@/hooks/useStore';
 import { purchaseProduct, restorePurchases } from '@/redux/thunks/billing';
 import type { Product } from '@/types/billing';
 
@@ -18,15 +17,16 @@ interface StoreRequestState {
   sendRequest(request: StoreRequest): void;
 }
 
-/** Sends one purchase or restore at a time. */
-export function useStoreRequest(): StoreRequestState {
+/** Sends one purchase or restore at a time. `activeProduct` is null without Pro. */
+export function useStoreRequest(activeProduct: Product | null): StoreRequestState {
   const dispatch = useAppDispatch();
-  const { isPro, product } = useAppSelector(selectEntitlement);
   const [lastRequest, setLastRequest] = useState<StoreRequest | null>(null);
+  const [productAtRequest, setProductAtRequest] = useState(activeProduct);
   const [message, setMessage] = useState<StoreMessage | null>(null);
 
   const [sendRequest, isPending] = useExclusiveAction(async (request: StoreRequest) => {
     setLastRequest(request);
+    setProductAtRequest(activeProduct);
     setMessage(null);
     const newMessage =
       request === 'restore'
@@ -36,12 +36,14 @@ export function useStoreRequest(): StoreRequestState {
     AccessibilityInfo.announceForAccessibility(newMessage.title);
   });
 
-  // The entitlement decides, since a purchase can succeed after its request has timed out.
-  const isPurchased = isPro && product === lastRequest && !isPending;
+  // A request can succeed after its timeout, so a new product replaces the message of the outcome.
+  const hasNewProduct = activeProduct !== null && activeProduct !== productAtRequest;
+  const successMessage =
+    lastRequest === 'restore' ? RESTORE_MESSAGES.restored : PURCHASE_MESSAGES.purchased;
 
   return {
     pendingRequest: isPending ? lastRequest : null,
-    message: isPurchased ? PURCHASE_MESSAGES.purchased : message,
+    message: lastRequest && hasNewProduct ? successMessage : message,
     sendRequest,
   };
 }

@@ -86,7 +86,10 @@ describe('refreshEntitlement', () => {
   });
 
   it('keeps the cache after an error', async () => {
-    const { dispatch, getCache } = await launchWithBilling({ outcome: 'fail' }, buildSubscription());
+    const { dispatch, getCache } = await launchWithBilling(
+      { outcome: 'fail' },
+      buildSubscription(),
+    );
 
     await dispatch(refreshEntitlement());
 

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildJob } from '../builders';
+import { buildBilling } from '../builders/entitlements';
+import { press, renderApp } from '../support/renderApp';
+
+async function openUpgrade() {
+  await press('Settings');
+  await press(/Roomtally Pro/);
+}
+
+it('check 2: a free user with 2 jobs gets the Upgrade prompt, and no job is created', async () => {
+  const app = await renderApp({
+    jobs: [buildJob(), buildJob()],
+    services: { billing: buildBilling() },
+  });
+
+  await press('New job');
+
+  expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
+  expect(screen.getByText('You are on Free · 2 of 2 jobs used')).toBeOnTheScreen();
+  expect(await app.repository.listJobIds()).toHaveLength(2);
+});
+
+it('check 12: Restore activates a lifetime purchase after a reinstall', async () => {
+  const billing = buildBilling();
+  await renderApp({ services: { billing } });
+  await openUpgrade();
+  await press(/^Lifetime/, 'radio');
+  await press('Continue');
+  screen.unmount();
+
+  // The new app has an empty repository, and its refresh at launch fails.
+  billing.state.outcome = 'fail';
+  await renderApp({ services: { billing } });
+  await openUpgrade();
+  expect(screen.getByText(/^You are on Free/)).toBeOnTheScreen();
+
+  billing.state.outcome = 'succeed';
+  await press('Restore');
+
+  expect(screen.getByText('Pro is active · Lifetime')).toBeOnTheScreen();
+});
