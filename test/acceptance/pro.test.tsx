@@ -6,7 +6,7 @@ import { press, renderApp } from '../support/renderApp';
 
 async function openUpgrade() {
   await press('Settings');
-  await press(/Roomtally Pro/);
+  await press(/^Free plan/);
 }
 
 it('check 2: a free user with 2 jobs gets the Upgrade prompt, and no job is created', async () => {

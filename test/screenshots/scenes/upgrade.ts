@@ -23,7 +23,7 @@ async function openAtJobLimit(page: Page, billingOutcome: Scenario['billingOutco
 async function openFromSettings(page: Page, entitlement: Entitlement) {
   await openApp(page, { entitlement });
   await tap(page, 'Settings');
-  await tap(page, /Roomtally Pro/);
+  await tap(page, /^(Roomtally Pro|Free plan)/);
 }
 
 export const UPGRADE_SCENES: Scene[] = [
