@@ -1,21 +1,21 @@
-import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as NavigationTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 
 import type { ThemeColors } from '@/data/palette';
 
 import { DARK_COLORS } from './colors';
 import { FONTS } from './typography';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing that would bundle all of Paper.
 export function createPaperTheme(colors: ThemeColors): MD3Theme {
-  const baseTheme = colors === DARK_COLORS ? MD3DarkTheme : MD3LightTheme;
-
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: colors === DARK_COLORS,
     fonts: configureFonts({
       config: { fontFamily: FONTS.semiBold, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       secondaryContainer: colors.primary,
@@ -35,7 +35,7 @@ export function createPaperTheme(colors: ThemeColors): MD3Theme {
 
 export function createNavigationTheme(colors: ThemeColors): Theme {
   return {
-    ...DefaultTheme,
+    ...NavigationTheme,
     dark: colors === DARK_COLORS,
     colors: {
       primary: colors.primary,

@@ -1,4 +1,5 @@
 import { EXAMPLE_RATE_CARD } from '@/data/defaults';
+import { findRateCard } from '@/domain/pricing/findRateCard';
 import type { Entitlement } from '@/types/billing';
 import type { RateCard } from '@/types/price';
 import type { BoxSizes } from '@/types/room';
@@ -29,9 +30,7 @@ export function selectDefaultRateCard(state: RootState): RateCard {
 
 /** Returns the default card when no card has `rateCardId`. */
 export function selectRateCard(state: RootState, rateCardId: string): RateCard {
-  return (
-    selectRateCards(state).find((card) => card.id === rateCardId) ?? selectDefaultRateCard(state)
-  );
+  return findRateCard(selectRateCards(state), rateCardId) ?? selectDefaultRateCard(state);
 }
 
 export function selectNextQuoteNumber({ tables }: RootState): number {
