@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+import { MIN_TARGET_SIZE } from '@/components/theme/scales';
+
+/** Returns a line for each visible control that lacks a name or a state, or is too small to tap. */
+export function findControlProblems(page: Page) {
+  return page.evaluate((minSize) => {
+    const selector =
+      'input, textarea, [role=button], [role=link], [role=switch], [role=radio], [role=checkbox]';
+
+    return [...document.querySelectorAll<HTMLElement>(selector)].flatMap((control) => {
+      if (!control.checkVisibility() || control.closest('[aria-hidden=true]')) return [];
+
+      const name = control.ariaLabel ?? control.innerText;
+      const { offsetWidth, offsetHeight } = control;
+      const needsState = ['switch', 'radio', 'checkbox'].includes(control.role ?? '');
+      return [
+        !name && `No name: ${control.outerHTML.slice(0, 120)}`,
+        needsState && !control.ariaChecked && `No checked state: ${name}`,
+        Math.min(offsetWidth, offsetHeight) < minSize &&
+          `Target of ${offsetWidth} × ${offsetHeight}: ${name}`,
+      ].filter(Boolean);
+    });
+  }, MIN_TARGET_SIZE);
+}

@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { createSampleJobs } from '@/dev/samples/createSampleJobs';
+import { getJobKey } from '@/lib/storage/keys';
+
+import {
+  buildItem,
+  buildJob,
+  buildRateCard,
+  buildRoom,
+  buildSettings,
+  LIFETIME_ENTITLEMENT,
+} from '../../builders';
+import { buildIssuedQuote, buildJobOfVolume } from '../../builders/quotes';
+import { getField, getText, openApp, tap } from '../../e2e/support/preview';
+import { buildScenario } from '../../e2e/support/scenario';
+import type { Scene } from '../scene';
+
+const LONG_NAME =
+  'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh & Partners International Holdings Limited';
+
+function openBusiness(page: Page) {
+  return openApp(page, {
+    jobs: createSampleJobs(new Date(), randomUUID),
+    rateCards: [
+      buildRateCard({
+        pricePerM3: 40,
+        perKm: 1.8,
+        stairCarryPerFloorPerM3: 3,
+        minimumCharge: 250,
+        taxPct: 20,
+      }),
+    ],
+    settings: buildSettings({ companyName: 'Harbour Removals', taxName: 'VAT' }),
+    entitlement: LIFETIME_ENTITLEMENT,
+  });
+}
+
+async function scrollTo(page: Page, text: string | RegExp) {
+  await getText(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export const JOB_SCENES: Scene[] = [
+  {
+    name: 'first-job',
+    isMain: true,
+    async run(page, capture) {
+      await openApp(page);
+      await capture('empty');
+      await tap(page, 'New job');
+      await capture('editor');
+      await getField(page, 'Customer name').fill('Lena Hartmann');
+      await tap(page, 'Done');
+      await capture('no-rooms');
+    },
+  },
+  {
+    name: 'jobs',
+    isMain: true,
+    async run(page, capture) {
+      await openBusiness(page);
+      await capture('filled');
+      await tap(page, /^Lena Hartmann/);
+      await capture('detail');
+      await scrollTo(page, 'Subtotal');
+      await capture('detail-price');
+      await tap(page, /^Charges and discount/);
+      await tap(page, 'Piano');
+      await capture('charges');
+    },
+  },
+  {
+    name: 'job-choices',
+    async run(page, capture) {
+      await openBusiness(page);
+      await page.getByRole('searchbox').fill('zzz');
+      await capture('no-match');
+      await tap(page, 'Clear search');
+      await tap(page, /^Lena Hartmann/);
+      await scrollTo(page, 'Status');
+      await capture('customer');
+      await tap(page, /^Status/);
+      await capture('status');
+      await tap(page, 'Close');
+      await tap(page, 'More');
+      await capture('menu');
+      await tap(page, 'Duplicate a room');
+      await capture('duplicate-room');
+      await tap(page, 'Close');
+      await tap(page, 'More');
+      await tap(page, 'Delete job');
+      await capture('delete');
+    },
+  },
+  {
+    name: 'job-editor',
+    async run(page, capture) {
+      await openApp(page, {
+        jobs: [
+          buildJob({
+            customerName: '',
+            email: 'lena.example.com',
+            originAddress: 'Flat 2\n14 Quay Road\nFalmouth',
+          }),
+        ],
+      });
+      await tap(page, /^Unnamed job/);
+      await tap(page, 'Quote');
+      await getField(page, 'Distance').fill('12abc');
+      await capture('errors');
+      await tap(page, /^Move date/);
+      await capture('date');
+      await tap(page, 'Set date');
+      await scrollTo(page, 'Moving to');
+      await capture('addresses');
+      await scrollTo(page, 'Never printed on the quote.');
+      await capture('notes');
+      await tap(page, /^Rate card/);
+      await capture('rate-card');
+    },
+  },
+  {
+    name: 'job-long-text',
+    isMain: true,
+    async run(page, capture) {
+      const rooms = [buildRoom({ name: LONG_NAME, items: [buildItem({ qty: 999 })] })];
+      const job = buildJob({
+        customerName: LONG_NAME,
+        originAddress: LONG_NAME,
+        destAddress: LONG_NAME,
+        rooms,
+      });
+      await openApp(page, { jobs: [job], settings: buildSettings({ companyName: LONG_NAME }) });
+      await capture('list');
+      await tap(page, /^Wolfe/);
+      await capture('detail');
+    },
+  },
+  {
+    name: 'job-outdated-quote',
+    async run(page, capture) {
+      const { job, snapshot } = buildIssuedQuote(buildJobOfVolume(20));
+      const [quote] = job.quotes;
+      const expiredJob = buildJobOfVolume(8, {
+        customerName: 'Okafor family',
+        status: 'quoted',
+        quotes: [{ ...quote!, validUntil: '2020-01-31' }],
+      });
+      await openApp(page, {
+        jobs: [expiredJob, { ...job, status: 'accepted' }],
+        snapshots: [snapshot],
+      });
+      await capture('expired');
+      await tap(page, /^Lena Hartmann/);
+      await capture('changed');
+      await tap(page, 'Update quote');
+      await capture('confirmation');
+    },
+  },
+  {
+    name: 'storage-faults',
+    async run(page, capture) {
+      await openApp(
+        page,
+        { jobs: [buildJobOfVolume(20)] },
+        { [getJobKey('1-damaged')]: '{', boxSizes: '{' },
+      );
+      await capture('unreadable');
+      await tap(page, 'Reset');
+      await capture('reset');
+      await openApp(page, {}, buildScenario({ storageFault: 'read' }));
+      await capture('startup');
+      await openApp(page, {}, buildScenario({ storageFault: 'write' }));
+      await tap(page, 'New job');
+      await getField(page, 'Customer name').fill('Lena Hartmann');
+      await capture('not-saved');
+    },
+  },
+];
