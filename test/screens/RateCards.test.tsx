@@ -70,7 +70,7 @@ describe('editor', () => {
     ['only the name is edited', true, () => typeText('Card name', 'Local')],
   ])('after %s, isExample is %s', async (_action, isExample, editCard) => {
     const readCards = await openRateCards();
-    await press(/^Standard.*Example rates/);
+    await press('Example rates');
 
     await editCard();
 
@@ -148,7 +148,7 @@ describe('without Pro', () => {
       },
     });
 
-    await press(/^Weekend.*Read-only/);
+    await press(/^Weekend/);
 
     expect(screen.getByLabelText('Price per m³')).toHaveProp('editable', false);
   });
