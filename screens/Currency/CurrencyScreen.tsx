@@ -22,6 +22,11 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactNo
   const [query, setQuery] = useState('');
   const currencies = useMemo(() => searchCurrencies(query, initialCode), [query, initialCode]);
 
+  function describeCurrency(code: string): string {
+    const sample = formatMoney(SAMPLE_AMOUNT, code);
+    return sample.includes(code) ? sample : `${code} · ${sample}`;
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Currency" onBack={navigation.goBack}>
@@ -49,7 +54,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactNo
         renderEntry={({ code, name }) => (
           <ListRow
             title={name}
-            subtitle={`${code} · ${formatMoney(SAMPLE_AMOUNT, code)}`}
+            subtitle={describeCurrency(code)}
             isSelected={code === settings.currency}
             onPress={() => {
               changeSettings({ currency: code });

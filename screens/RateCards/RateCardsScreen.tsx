@@ -35,6 +35,13 @@ export function RateCardsScreen({ navigation }: ScreenProps<'RateCards'>): React
     if (rateCardId) navigation.navigate('RateCardEditor', { rateCardId, isNew: true });
   }
 
+  function addCard(): void {
+    // The second tap of a double tap arrives after the first has navigated.
+    if (!navigation.isFocused()) return;
+    if (access.canManageRateCards) editNewCard(dispatch(addRateCard()));
+    else openUpgrade();
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Rate cards" onBack={navigation.goBack} />
@@ -70,12 +77,7 @@ export function RateCardsScreen({ navigation }: ScreenProps<'RateCards'>): React
           />
         )}
       />
-      <AddBar
-        label="Add rate card"
-        onPress={
-          access.canManageRateCards ? () => editNewCard(dispatch(addRateCard())) : openUpgrade
-        }
-      />
+      <AddBar label="Add rate card" onPress={addCard} />
       {menuCard && (
         <RateCardMenu
           card={menuCard}

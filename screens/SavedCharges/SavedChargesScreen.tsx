@@ -19,6 +19,8 @@ export function SavedChargesScreen({ navigation }: ScreenProps<'SavedCharges'>):
   const { savedCharges } = useAppSelector(selectSettings);
 
   function addCharge(): void {
+    // The second tap of a double tap arrives after the first has navigated.
+    if (!navigation.isFocused()) return;
     const chargeId = dispatch(createEntryId('savedCharges'));
     if (chargeId) navigation.navigate('SavedChargeEditor', { chargeId });
   }

@@ -1,6 +1,5 @@
 import { useFormatter } from '@/components/format/useFormatter';
 import { PAPER_LABELS } from '@/data/paperLabels';
-import { getTaxLabel } from '@/domain/pricing/getTaxLabel';
 import { formatQuoteNumber } from '@/domain/quote/quoteNumber';
 import { getCurrency } from '@/domain/settings/currencies';
 import { useAppSelector } from '@/hooks/useStore';
@@ -48,7 +47,7 @@ export function useSettingsSummaries(): Record<SettingsRow, string> {
     company: settings.companyName || 'Add your name, address and logo',
     quotes: `Next is ${formatQuoteNumber(quoteNumber)} · ${PAPER_LABELS[settings.paperSize]}`,
     rateCards: `${defaultCard.isExample ? 'Example rates' : cardLabel} · ${rate}`,
-    tax: `${getTaxLabel(settings.taxName)} at ${formatPercent(defaultCard.taxPct)}`,
+    tax: `${settings.taxName} ${formatPercent(defaultCard.taxPct)}`.trim(),
     currency: `${getCurrency(settings.currency).name} · ${settings.currency}`,
     savedCharges: describeCount(settings.savedCharges.length, 'charge'),
     boxSizes: BOX_SIZES.map((size) => formatVolume(boxSizes[size])).join(' · '),

@@ -19,6 +19,8 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNo
   const { vehicles } = useAppSelector(selectSettings);
 
   function addVehicle(): void {
+    // The second tap of a double tap arrives after the first has navigated.
+    if (!navigation.isFocused()) return;
     const vehicleId = dispatch(createEntryId('vehicles'));
     if (vehicleId) navigation.navigate('VehicleEditor', { vehicleId });
   }

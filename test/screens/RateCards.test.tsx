@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob, buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '../builders';
 import { readStoredTable } from '../support/readStoredTable';
-import { leaveField, press, renderApp, typeText } from '../support/renderApp';
+import { flushUpdates, leaveField, press, renderApp, typeText } from '../support/renderApp';
 import type { StoredData } from '../support/seedRepository';
 
 const STANDARD = buildRateCard();
@@ -86,6 +86,19 @@ describe('with Pro', () => {
     await typeText('Card name', 'Office');
 
     expect((await readCards()).map(({ name }) => name)).toEqual(['Standard', 'Weekend', 'Office']);
+  });
+
+  it('adds one card for a double tap', async () => {
+    const readCards = await openRateCards(PRO_DATA);
+    const addButton = screen.getByRole('button', { name: 'Add rate card' });
+
+    await act(async () => {
+      fireEvent.press(addButton);
+      fireEvent.press(addButton);
+    });
+    await flushUpdates();
+
+    expect(await readCards()).toHaveLength(3);
   });
 
   it('duplicates a card and opens the copy', async () => {

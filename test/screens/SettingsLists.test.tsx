@@ -28,7 +28,9 @@ describe('vehicles', () => {
     await typeText('Payload', '4300');
     await press('Done');
 
-    expect(screen.getByRole('button', { name: /^Box truck/ })).toHaveTextContent(/800 cu ft · 4,300 lb/);
+    expect(screen.getByRole('button', { name: /^Box truck/ })).toHaveTextContent(
+      /800 cu ft · 4,300 lb/,
+    );
   });
 
   it('adds nothing when a new vehicle is left untouched', async () => {
