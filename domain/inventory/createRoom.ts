@@ -1,20 +1,9 @@
 import { ROOM_TYPES } from '@/data/roomTypes';
-import { MAX_LENGTHS } from '@/types/limits';
 import type { Room, RoomType } from '@/types/room';
-
-/** Returns `baseName`, or else `baseName` with the lowest number from 2 that no room has. */
-export function createRoomName(baseName: string, rooms: Pick<Room, 'name'>[]): string {
-  const usedNames = new Set(rooms.map((room) => room.name));
-  let name = baseName;
-  for (let number = 2; usedNames.has(name); number += 1) {
-    const suffix = ` ${number}`;
-    name = baseName.slice(0, MAX_LENGTHS.name - suffix.length) + suffix;
-  }
-  return name;
-}
+import { createUniqueName } from '@/utils/createUniqueName';
 
 export function createDefaultRoomName(type: RoomType, rooms: Pick<Room, 'name'>[]): string {
-  return createRoomName(type === 'other' ? 'Room' : ROOM_TYPES[type].label, rooms);
+  return createUniqueName(type === 'other' ? 'Room' : ROOM_TYPES[type].label, rooms);
 }
 
 /** Returns true for a name such as "Bedroom" or "Bedroom 2" on a room of that type. */

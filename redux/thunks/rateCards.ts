@@ -1,7 +1,7 @@
 import { canEditRateCard, getAccess, type Access } from '@/domain/entitlement/getAccess';
-import { createRoomName } from '@/domain/inventory/createRoom';
 import { MAX_LENGTHS } from '@/types/limits';
 import type { RateCard } from '@/types/price';
+import { createUniqueName } from '@/utils/createUniqueName';
 
 import {
   selectDefaultRateCard,
@@ -50,7 +50,7 @@ function addCopy(source: RateCard, baseName: string): AppThunk<string | null> {
     if (!id) return null;
 
     const rateCards = selectRateCards(getState());
-    const name = createRoomName(baseName.slice(0, MAX_LENGTHS.name), rateCards);
+    const name = createUniqueName(baseName.slice(0, MAX_LENGTHS.name), rateCards);
     const copy = { ...source, id, name, isDefault: false, replacedCardIds: [] };
     dispatch(setRateCards([...rateCards, copy]));
     return id;

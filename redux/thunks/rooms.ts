@@ -1,13 +1,9 @@
 import { copyRoom } from '@/domain/inventory/copyRoom';
-import {
-  createDefaultRoomName,
-  createRoom,
-  createRoomName,
-  hasDefaultName,
-} from '@/domain/inventory/createRoom';
+import { createDefaultRoomName, createRoom, hasDefaultName } from '@/domain/inventory/createRoom';
 import { estimateBoxes } from '@/domain/inventory/estimateBoxes';
 import type { RoomReference } from '@/types/job';
 import type { Room, RoomType } from '@/types/room';
+import { createUniqueName } from '@/utils/createUniqueName';
 
 import { selectJob, selectRoom } from '../selectors/jobs';
 import type { AppThunk } from '../types';
@@ -91,7 +87,7 @@ export function duplicateRoom(reference: RoomReference): AppThunk<string | null>
 
     const name = hasDefaultName(room)
       ? createDefaultRoomName(room.type, rooms)
-      : createRoomName(room.name, rooms);
+      : createUniqueName(room.name, rooms);
     const copy = { ...copyRoom(room, createId), name };
     const isAdded = dispatch(
       editJob(reference.jobId, (job) => job.rooms.splice(rooms.indexOf(room) + 1, 0, copy)),

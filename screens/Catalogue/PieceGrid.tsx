@@ -72,7 +72,7 @@ export function PieceGrid({
           isDestructive
           icon="trash-can-outline"
           title="Delete from your catalogue?"
-          message={`${pieceToDelete.name} stays in the rooms that already have it.`}
+          message={`${pieceToDelete.name} stays in any room that has it.`}
           confirmLabel="Delete"
           onConfirm={() => {
             dispatch(deleteCustomPiece(pieceToDelete.id));

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectItem } from '@/redux/selectors/items';
 import { deleteItem, moveItem } from '@/redux/thunks/items';
 import type { RoomReference } from '@/types/job';
-import type { ScreenProps } from '@/types/navigation';
+import type { Navigation } from '@/types/navigation';
 
 import { ItemSummary } from './ItemSummary';
 import { ItemSwitch } from './ItemSwitch';
@@ -49,7 +49,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation<ScreenProps<'RoomEditor'>['navigation']>();
+  const navigation = useNavigation<Navigation>();
   const { haptics } = useServices();
   const drag = useReorderableDrag();
   const itemReference = { ...reference, itemId };

@@ -22,7 +22,7 @@ export function ItemSummary({ item }: { item: Item }): ReactNode {
           <AppText variant="strong" color={color} numberOfLines={2} style={styles.name}>
             {item.name}
           </AppText>
-          {item.qty > 1 && <AppText variant="strong" color={color}>{`× ${item.qty}`}</AppText>}
+          {item.qty > 1 && <AppText variant="strong" color={color}>{`×\u00A0${item.qty}`}</AppText>}
         </View>
         <AppText variant="caption" color="textSecondary">
           {formatDimensions(item)}

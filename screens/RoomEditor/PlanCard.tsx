@@ -12,7 +12,7 @@ import { getItemIcon } from '@/domain/catalogue/getItemIcon';
 import type { FloorPlan } from '@/types/floorPlan';
 import type { Item } from '@/types/item';
 import type { RoomReference } from '@/types/job';
-import type { ScreenProps } from '@/types/navigation';
+import type { Navigation } from '@/types/navigation';
 
 import { ItemSummary } from './ItemSummary';
 import { ItemSwitch } from './ItemSwitch';
@@ -34,7 +34,7 @@ export function PlanCard({
   selectedItemId,
   onSelect,
 }: PlanCardProps): ReactNode {
-  const navigation = useNavigation<ScreenProps<'RoomEditor'>['navigation']>();
+  const navigation = useNavigation<Navigation>();
   const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const item = items.find(({ id }) => id === selectedItemId);
 

@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem, buildJob, buildRoom, buildSettings } from '@/test/builders';
+import { openJob, press, renderApp, typeText } from '@/test/support/renderApp';
+import { expectRoomTotal, renderRoom } from '@/test/support/renderRoom';
+
+async function renderCatalogue(...args: Parameters<typeof renderRoom>) {
+  const app = await renderRoom(...args);
+  await press('Add items');
+  return app;
+}
+
+async function searchFor(query: string) {
+  await press('Search');
+  await typeText('Search the catalogue', query);
+}
+
+function getTileNames() {
+  return screen.getAllByLabelText(/^Add [A-Z\d]/).map((tile) => tile.props.accessibilityLabel);
+}
+
+describe('Catalogue', () => {
+  it('opens on the likeliest pieces of the room type', async () => {
+    await renderCatalogue({ type: 'bedroom' });
+
+    expect(screen.getByRole('radio', { name: 'Bedroom' })).toBeChecked();
+    expect(getTileNames()[0]).toBe('Add Double bed');
+  });
+
+  it('adds a unit with each tap, and updates the running volume', async () => {
+    await renderCatalogue();
+
+    await press('Add Armchair');
+    await press('Add Armchair, 1 added');
+
+    expect(screen.getByRole('button', { name: 'Add Armchair, 2 added' })).toBeOnTheScreen();
+    expectRoomTotal('1.43 m³');
+  });
+
+  it('removes a unit with the minus button', async () => {
+    const { readStoredItems } = await renderCatalogue();
+    await press(/^Add Armchair/);
+    await press(/^Add Armchair/);
+
+    await press('Remove one: Armchair');
+
+    expect(await readStoredItems()).toMatchObject([{ name: 'Armchair', qty: 1 }]);
+  });
+
+  it('adds the box estimate with one tap, and then single boxes', async () => {
+    await renderCatalogue();
+
+    await press('Add 12 boxes');
+    await press('Add a box');
+
+    expect(screen.getByText('13 boxes')).toBeOnTheScreen();
+  });
+
+  it('keeps the order of Recent while its tiles are tapped', async () => {
+    await renderCatalogue({}, { recentPieceIds: ['cot', 'desk'] });
+    await press('Recent', 'radio');
+
+    await press('Add Desk');
+
+    expect(getTileNames()).toEqual(['Add Cot', 'Add Desk, 1 added']);
+  });
+
+  it('searches beyond the open tab', async () => {
+    await renderCatalogue();
+
+    await searchFor('nightstand');
+
+    expect(getTileNames()).toEqual(['Add Bedside table']);
+  });
+
+  it('offers a search without a match as the name of a custom item', async () => {
+    await renderCatalogue();
+    await searchFor('Harp');
+
+    await press('Add as custom item');
+
+    expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Harp');
+  });
+
+  it('deletes an own entry after a confirmation', async () => {
+    await renderCatalogue({}, { customPieces: [buildItem({ name: 'Harp' })] });
+    await press('My items', 'radio');
+
+    await press('Delete Harp from my catalogue');
+    await press('Delete');
+
+    expect(screen.getByText('No items of your own yet')).toBeOnTheScreen();
+  });
+});
+
+describe('adding rooms', () => {
+  async function startManualRoom() {
+    await renderApp({ jobs: [buildJob()] });
+    await openJob();
+    await press('Add room');
+    await press('Kitchen', 'radio');
+    await press('Manual');
+  }
+
+  it('leads from Manual through the Catalogue to the Room Editor', async () => {
+    await startManualRoom();
+
+    await press('Done');
+
+    expect(screen.getByRole('heading', { name: 'Kitchen' })).toBeOnTheScreen();
+  });
+
+  it('continues to the next room with one tap on its type', async () => {
+    await startManualRoom();
+
+    await press('Next room');
+    await press('Garage');
+
+    expect(getTileNames()[0]).toBe('Add Bicycle');
+  });
+
+  it('returns to the job with one Back after several rooms', async () => {
+    await startManualRoom();
+    await press('Next room');
+    await press('Hall');
+    await press('Done');
+    await press('Next room');
+    await press('Loft');
+    await press('Done');
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Quote' })).toBeOnTheScreen();
+  });
+
+  it('lets the quick sheet switch to Scan', async () => {
+    await startManualRoom();
+    await press('Next room');
+
+    await press('Scan', 'radio');
+    await press('Bedroom');
+
+    expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  });
+
+  it('ignores a remembered Scan on a device without the sensor', async () => {
+    const settings = buildSettings({ lastRoomSource: 'scan' });
+    await renderApp({
+      jobs: [buildJob({ rooms: [buildRoom()] })],
+      settings,
+      scanner: { hasSensor: false },
+    });
+    await openJob();
+    await press(/^Living room/);
+    await press('Next room');
+
+    await press('Bedroom');
+
+    expect(getTileNames()[0]).toBe('Add Double bed');
+  });
+});

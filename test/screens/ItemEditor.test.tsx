@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem } from '@/test/builders';
+import { press, typeText } from '@/test/support/renderApp';
+import { expectRoomTotal, renderRoom } from '@/test/support/renderRoom';
+
+describe('a new item', () => {
+  async function renderNewItem(...args: Parameters<typeof renderRoom>) {
+    const app = await renderRoom(...args);
+    await press('Add items');
+    await press('Custom item');
+    return app;
+  }
+
+  async function enterHarp() {
+    await typeText('Item name', 'Harp');
+    await typeText('Length', '48');
+    await typeText('Width', '12');
+    await typeText('Height', '12');
+  }
+
+  it('shows an error at each missing value', async () => {
+    await renderNewItem();
+    await typeText('Length', '100');
+
+    await press('Add item');
+
+    for (const message of ['Enter a name', 'Enter the width', 'Enter the height']) {
+      expect(screen.getByText(message)).toBeOnTheScreen();
+    }
+  });
+
+  it('reads sizes in the current units', async () => {
+    await renderNewItem({}, { unitSystem: 'imperial' });
+    await enterHarp();
+
+    await press('Add item');
+
+    expectRoomTotal('4 cu ft');
+  });
+
+  it('can be kept as an own catalogue entry', async () => {
+    await renderNewItem();
+    await enterHarp();
+    await press('Keep in my catalogue', 'switch');
+    await press('Add item');
+
+    await press('My items', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Add Harp, 1 added' })).toBeOnTheScreen();
+  });
+
+  it('closes without a question while nothing is entered', async () => {
+    await renderNewItem();
+
+    await press('Back');
+
+    expect(screen.getByRole('heading', { name: 'Add items' })).toBeOnTheScreen();
+  });
+
+  it('keeps typed text when the user declines to discard it', async () => {
+    await renderNewItem();
+    await typeText('Item name', 'Harp');
+
+    await press('Back');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Harp');
+  });
+
+  it('adds nothing when the user discards it', async () => {
+    await renderNewItem();
+    await enterHarp();
+
+    await press('Back');
+    await press('Discard');
+
+    expectRoomTotal('0.00 m³');
+  });
+});
+
+describe('a stored item', () => {
+  async function renderSofa() {
+    const app = await renderRoom({ items: [buildItem({ name: 'Desk' }), buildItem()] });
+    await press(/^Sofa/);
+    return app;
+  }
+
+  it('shows its handling flags and note in the Room Editor', async () => {
+    await renderSofa();
+
+    await press('Heavy', 'checkbox');
+    await typeText('Note', 'Legs unscrew');
+    await press('Done');
+
+    expect(screen.getByText('Heavy')).toBeOnTheScreen();
+    expect(screen.getByText('Legs unscrew')).toBeOnTheScreen();
+  });
+
+  it('keeps its length when 1200 is typed', async () => {
+    const { readStoredItems } = await renderSofa();
+
+    await typeText('Length', '120');
+    await typeText('Length', '1200');
+
+    expect(await readStoredItems()).toMatchObject([{}, { lengthCm: 200 }]);
+  });
+
+  it('moves up without a drag', async () => {
+    const { readStoredItems } = await renderSofa();
+
+    await press('Move up');
+
+    expect(await readStoredItems()).toMatchObject([{ name: 'Sofa' }, { name: 'Desk' }]);
+  });
+
+  it('is deleted without a swipe', async () => {
+    await renderSofa();
+
+    await press('Delete item');
+
+    expectRoomTotal('1.00 m³');
+  });
+
+  it('can be kept as an own catalogue entry', async () => {
+    const { repository } = await renderSofa();
+
+    await press(/^Keep in my catalogue/);
+
+    expect(await repository.readTable('settings')).toMatchObject({
+      value: { customPieces: [{ name: 'Sofa', lengthCm: 200 }] },
+    });
+  });
+});

@@ -1,0 +1,153 @@
+import { buildItem, buildJob, buildRoom, buildSettings } from '../../builders';
+import { buildScannedRoom } from '../../builders/rooms';
+import { getField, openApp, tap } from '../../e2e/support/preview';
+import { openRoom, swipeLeft } from '../../e2e/support/rooms';
+import { buildScenario } from '../../e2e/support/scenario';
+import type { Scene } from '../scene';
+
+const LONG_NAME = 'Victorian mahogany breakfront bookcase with glazed doors and a carved cornice';
+
+const ANNOTATED_ITEMS = [
+  buildItem({
+    name: LONG_NAME,
+    category: 'storage',
+    lengthCm: 312.5,
+    widthCm: 60.5,
+    heightCm: 245,
+    qty: 999,
+    handling: ['fragile', 'dismantle', 'heavy'],
+    note: 'The top lifts off. Wrap the glass doors separately and keep the keys with the customer.',
+  }),
+  buildItem({ name: 'Wardrobe', category: 'wardrobe', scanNote: 'maybeBuiltIn', needsCheck: true }),
+  buildItem({
+    name: 'Wall cabinet',
+    category: 'fixture',
+    scanNote: 'wallMounted',
+    included: false,
+  }),
+  buildItem(),
+];
+
+export const ROOM_SCENES: Scene[] = [
+  {
+    name: 'catalogue',
+    isMain: true,
+    async run(page, capture) {
+      await openApp(page, { jobs: [buildJob()] });
+      await tap(page, /^Lena Hartmann/);
+      await tap(page, 'Add room');
+      await tap(page, 'Bedroom', 'radio');
+      await capture('add-room');
+      await tap(page, 'Manual');
+      for (const name of ['Double bed', '2-door wardrobe', 'Bedside table', 'Bedside table']) {
+        await tap(page, new RegExp(`^Add ${name}`));
+      }
+      await capture('filled');
+      await tap(page, /^Add \d+ boxes/);
+      await tap(page, 'Next room');
+      await capture('next-room');
+    },
+  },
+  {
+    name: 'catalogue-states',
+    async run(page, capture) {
+      const settings = buildSettings({
+        customPieces: [
+          buildItem({ name: 'Harp', category: 'other' }),
+          buildItem({ name: LONG_NAME }),
+        ],
+      });
+      await openApp(page, {
+        jobs: [buildJob({ rooms: [buildRoom({ boxesMedium: 12 })] })],
+        settings,
+      });
+      await openRoom(page);
+      await tap(page, 'Add items');
+      await tap(page, 'Recent', 'radio');
+      await capture('recent-empty');
+      await tap(page, 'My items', 'radio');
+      await capture('my-items');
+      await tap(page, 'Delete Harp from my catalogue');
+      await capture('delete-entry');
+      await tap(page, 'Cancel');
+      await tap(page, 'Search');
+      await page.getByRole('searchbox').last().fill('couch');
+      await capture('search');
+      await page.getByRole('searchbox').last().fill('Tuba');
+      await capture('no-match');
+    },
+  },
+  {
+    name: 'add-room-without-sensor',
+    async run(page, capture) {
+      await openApp(page, { jobs: [buildJob()] }, buildScenario({ scanner: { hasSensor: false } }));
+      await tap(page, /^Lena Hartmann/);
+      await tap(page, 'Add room');
+      await capture('sheet');
+      await tap(page, 'Manual');
+      await tap(page, 'Next room');
+      await capture('next-room');
+    },
+  },
+  {
+    name: 'room-editor',
+    isMain: true,
+    async run(page, capture) {
+      await openApp(page, { jobs: [buildJob({ rooms: [buildScannedRoom()] })] });
+      await openRoom(page);
+      await capture('scanned');
+      await tap(page, /^On the plan: Toilet/);
+      await capture('selected');
+      await tap(page, 'Increase Large box');
+      await capture('boxes');
+      await tap(page, 'Edit room');
+      await capture('details');
+    },
+  },
+  {
+    name: 'room-editor-states',
+    async run(page, capture) {
+      const rooms = [
+        buildRoom(),
+        buildRoom({ name: LONG_NAME, source: 'scan', isPartialScan: true, items: ANNOTATED_ITEMS }),
+      ];
+      await openApp(page, { jobs: [buildJob({ rooms })] });
+      await openRoom(page);
+      await capture('empty');
+      await tap(page, 'Back');
+      await tap(page, /^Victorian/);
+      await capture('long-text');
+      await swipeLeft(page.getByRole('button', { name: /^Wardrobe/ }));
+      await capture('swiped');
+      await page.getByLabel('Delete Wardrobe').click();
+      await capture('undo');
+      await tap(page, 'Back');
+      await tap(page, 'Add room');
+      await tap(page, 'Scan');
+      await tap(page, 'Finish');
+      await page.getByRole('button', { name: 'Hide' }).waitFor();
+      await capture('after-scan');
+    },
+  },
+  {
+    name: 'item-editor',
+    isMain: true,
+    async run(page, capture) {
+      await openApp(page, { jobs: [buildJob({ rooms: [buildRoom({ items: ANNOTATED_ITEMS })] })] });
+      await openRoom(page);
+      await tap(page, /^Victorian/);
+      await capture('stored');
+      await tap(page, 'Move down');
+      await capture('actions');
+      await tap(page, 'Done');
+      await tap(page, 'Add items');
+      await tap(page, 'Custom item');
+      await getField(page, 'Item name').fill('Harp');
+      await getField(page, 'Length').fill('1200');
+      await tap(page, 'Add item');
+      await capture('errors');
+      await tap(page, 'Back');
+      await capture('discard');
+    },
+  },
+];

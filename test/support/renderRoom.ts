@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Room } from '@/types/room';
+import type { Settings } from '@/types/settings';
+
+import { buildJob, buildRoom, buildSettings } from '../builders';
+import { flushUpdates, openJob, press, renderApp } from './renderApp';
+
+/** Launches the app on one job with one room, and opens its Room Editor. */
+export async function renderRoom(roomFields: Partial<Room> = {}, settings: Partial<Settings> = {}) {
+  const room = buildRoom(roomFields);
+  const job = buildJob({ rooms: [room] });
+  const app = await renderApp({ jobs: [job], settings: buildSettings(settings) });
+  await openJob();
+  await press(new RegExp(`^${room.name}`));
+
+  async function readStoredRooms() {
+    await flushUpdates();
+    const result = await app.repository.readJob(job.id);
+    if (result.status !== 'found') throw new Error(`Read of job ${job.id} is ${result.status}`);
+    return result.value.rooms;
+  }
+
+  return {
+    ...app,
+    readStoredRooms,
+    readStoredItems: async () => (await readStoredRooms())[0]?.items,
+  };
+}
+
+export function expectRoomTotal(volume: string) {
+  expect(screen.getByRole('status')).toHaveAccessibleName(`Room total ${volume}`);
+}
