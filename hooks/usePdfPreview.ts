@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import { showToast } from '@/redux/slices/toast';
+import { deliverFile, type DeliveryMethod } from '@/redux/thunks/deliverFile';
 import type { AppThunk } from '@/redux/types';
 import type { PdfViewerProps } from '@/types/files';
 import type { PdfPreviewProps, PdfPreviewState } from '@/types/pdfPreview';
@@ -16,7 +16,7 @@ import { useAppDispatch } from './useStore';
  */
 export function usePdfPreview(renderPdf: AppThunk<Promise<PdfViewerProps>>): PdfPreviewProps {
   const dispatch = useAppDispatch();
-  const { files, sharing, PdfViewer } = useServices();
+  const { sharing, PdfViewer } = useServices();
   const [state, setState] = useState<PdfPreviewState>({ status: 'loading' });
   const latestRenderId = useRef(0);
 
@@ -35,24 +35,15 @@ export function usePdfPreview(renderPdf: AppThunk<Promise<PdfViewerProps>>): Pdf
   useFocusEffect(startRender);
 
   // One guard for both actions: the system shows one sheet at a time.
-  const [exportPdf] = useExclusiveAction(async (action: 'share' | 'save') => {
-    if (state.status !== 'ready') return;
-    const { file } = state.pdf;
-    try {
-      if (action === 'share') await sharing.shareFile(file);
-      else if ((await files.saveFile(file)) === 'saved') {
-        dispatch(showToast({ message: 'PDF saved', tone: 'success' }));
-      }
-    } catch {
-      dispatch(showToast({ message: `Could not ${action} the PDF, try again`, tone: 'error' }));
-    }
+  const [deliverPdf] = useExclusiveAction(async (method: DeliveryMethod) => {
+    if (state.status === 'ready') await dispatch(deliverFile(state.pdf.file, method));
   });
 
   return {
     state,
     Viewer: PdfViewer,
     onRetry: startRender,
-    onShare: () => void exportPdf('share'),
-    onSave: () => void exportPdf('save'),
+    onShare: () => void deliverPdf('share'),
+    onSave: () => void deliverPdf('save'),
   };
 }

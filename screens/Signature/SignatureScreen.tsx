@@ -16,7 +16,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectJob } from '@/redux/selectors/jobs';
 import { selectQuoteSummary } from '@/redux/selectors/quoteDocuments';
-import { editJob } from '@/redux/thunks/editJob';
+import { updateJobDetails } from '@/redux/thunks/jobDetails';
 import { signQuote } from '@/redux/thunks/quotes';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -49,11 +49,7 @@ export function SignatureScreen({
   });
 
   function markAccepted(): void {
-    dispatch(
-      editJob(params.jobId, (draft) => {
-        draft.status = 'accepted';
-      }),
-    );
+    dispatch(updateJobDetails(params.jobId, { status: 'accepted' }));
     returnToPreview();
   }
 

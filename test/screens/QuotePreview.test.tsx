@@ -1,0 +1,208 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildRateCard, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '../builders';
+import { buildIssuedQuote, buildJobOfVolume, LOGO_BASE64 } from '../builders/quotes';
+import { openQuote } from '../support/openQuote';
+import { readHtmlText } from '../support/readHtmlText';
+import { flushUpdates, openJob, press, renderApp } from '../support/renderApp';
+import type { StoredData } from '../support/seedRepository';
+
+const { job: QUOTED_JOB, snapshot: SNAPSHOT } = buildIssuedQuote(buildJobOfVolume(20));
+
+function renderDraft(data: StoredData = {}) {
+  return renderApp({ jobs: [buildJobOfVolume(20)], rateCards: [buildRateCard()], ...data });
+}
+
+function renderQuoted(data: StoredData = {}) {
+  return renderDraft({ jobs: [QUOTED_JOB], snapshots: [SNAPSHOT], ...data });
+}
+
+describe('Quote Preview', () => {
+  it('shows the number and validity of the quote', async () => {
+    await renderDraft();
+
+    await openQuote();
+
+    expect(screen.getByRole('heading', { name: 'Quote 0001' })).toBeOnTheScreen();
+    expect(screen.getByText('Valid until 10 Feb 2027')).toBeOnTheScreen();
+  });
+
+  it('shares the PDF once for a double tap', async () => {
+    const app = await renderDraft();
+    await openQuote();
+    const button = screen.getByRole('button', { name: 'Share' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(app.files.sharedFiles).toMatchObject([{ name: 'Quote-0001.pdf', kind: 'pdf' }]);
+  });
+
+  it('offers only Save when sharing is unavailable', async () => {
+    const app = await renderDraft();
+    app.files.isSharingAvailable = false;
+    await openQuote();
+
+    await press('Save');
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+    expect(screen.getByText('Saved Quote-0001.pdf')).toBeOnTheScreen();
+  });
+
+  it('reports a failed save', async () => {
+    const app = await renderDraft();
+    jest.spyOn(app.files, 'saveFile').mockRejectedValue(new Error('Directory is read-only'));
+    await openQuote();
+
+    await press('Save');
+
+    expect(screen.getByText('Could not save the file, try again')).toBeOnTheScreen();
+  });
+
+  it('disables its actions until the PDF exists', async () => {
+    const app = await renderDraft();
+    jest.spyOn(app.files, 'renderPdf').mockReturnValue(new Promise(() => {}));
+    await openJob();
+
+    await press('Quote');
+
+    for (const name of ['Save', 'Share', 'Sign quote']) {
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  });
+
+  it('retries a failed render with the same number', async () => {
+    const app = await renderDraft();
+    jest.spyOn(app.files, 'renderPdf').mockRejectedValueOnce(new Error('Render timed out'));
+    await openJob();
+    await press('Quote');
+
+    await press('Retry');
+
+    expect(screen.getByLabelText('PDF pages')).toBeOnTheScreen();
+    expect(app.files.renderRequests).toMatchObject([{ fileName: 'Quote-0001.pdf' }]);
+  });
+
+  it('renders the same document for an unchanged job on a later day', async () => {
+    const app = await renderDraft();
+    await openQuote();
+    app.clock.now = new Date('2027-01-20T10:00:00Z');
+    await app.restartApp();
+
+    await openQuote();
+
+    const [firstRequest] = app.files.renderRequests;
+    expect(app.files.renderRequests).toEqual([firstRequest, firstRequest]);
+  });
+
+  it('prints an issued quote with its own currency, units and paper size', async () => {
+    const app = await renderQuoted({
+      settings: buildSettings({ currency: 'USD', unitSystem: 'imperial', paperSize: 'letter' }),
+    });
+    await openJob();
+
+    await press('View quote');
+
+    expect(app.files.renderRequests).toMatchObject([{ paperSize: 'a4' }]);
+    expect(readHtmlText(app.files.getLastRenderedHtml())).toContain('20.0 m³ Total €600.00');
+  });
+
+  it('omits the logo once Pro has lapsed', async () => {
+    const app = await renderQuoted({
+      settings: buildSettings({ logoFileName: 'logo.png' }),
+      entitlement: { ...LIFETIME_ENTITLEMENT, expiresAt: '2027-01-01T00:00:00.000Z' },
+    });
+    app.files.logos.set('logo.png', LOGO_BASE64);
+
+    await openQuote();
+
+    expect(app.files.getLastRenderedHtml()).not.toContain('<img');
+  });
+
+  it('says when the quote has expired', async () => {
+    const app = await renderQuoted();
+    app.clock.now = new Date('2027-03-01T10:00:00Z');
+    await openJob();
+
+    await press('View quote');
+
+    expect(screen.getByText('Expired 10 Feb 2027')).toBeOnTheScreen();
+  });
+
+  it('shows an error for an unreadable snapshot', async () => {
+    await renderQuoted({ snapshots: [] });
+    await openJob();
+
+    await press('View quote');
+
+    expect(screen.getByText('Could not make the PDF')).toBeOnTheScreen();
+  });
+
+  it('says when a signature is unreadable', async () => {
+    const quotes = QUOTED_JOB.quotes.map((quote) => ({ ...quote, signedAt: TEST_NOW }));
+    await renderQuoted({ jobs: [{ ...QUOTED_JOB, quotes }] });
+
+    await openQuote();
+
+    expect(screen.getByText(/signature could not be read/)).toBeOnTheScreen();
+  });
+});
+
+describe('an earlier revision', () => {
+  async function openFirstOfTwoRevisions() {
+    const app = await renderQuoted({ rateCards: [buildRateCard({ pricePerM3: 50 })] });
+    await openJob();
+    await press('Update quote');
+    await press('Back');
+    await press(/^Quote 0007(?!-)/);
+    return app;
+  }
+
+  it('keeps its total after the rates rise', async () => {
+    const app = await openFirstOfTwoRevisions();
+
+    expect(readHtmlText(app.files.getLastRenderedHtml())).toContain('Total €600.00');
+  });
+
+  it('is marked as earlier and cannot be signed', async () => {
+    await openFirstOfTwoRevisions();
+
+    expect(screen.getByText('Revision 1 of 2')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sign quote' })).toBeNull();
+  });
+
+  it('leads to the latest revision', async () => {
+    const app = await openFirstOfTwoRevisions();
+
+    await press('View latest');
+    await press('Share');
+
+    expect(app.files.sharedFiles).toMatchObject([{ name: 'Quote-0007-r2.pdf' }]);
+  });
+});
+
+describe('Document Preview', () => {
+  it('shares the storage inventory without issuing a quote', async () => {
+    const app = await renderDraft();
+    await openJob();
+
+    await press(/^Storage unit/);
+    await press('Share');
+
+    expect(app.files.sharedFiles).toMatchObject([{ name: 'Storage-inventory-2027-01-11.pdf' }]);
+    expect(app.repository.snapshots.size).toBe(0);
+  });
+
+  it('names the crew sheet by the move date', async () => {
+    const app = await renderDraft({ jobs: [buildJobOfVolume(2, { moveDate: '2027-03-31' })] });
+    await openJob();
+    await press('Checklist');
+    await press('More');
+
+    await press(/crew sheet/i);
+    await press('Share');
+
+    expect(app.files.sharedFiles).toMatchObject([{ name: 'Crew-sheet-2027-03-31.pdf' }]);
+  });
+});
