@@ -19,7 +19,8 @@ export function PdfPreview({
   onRetry,
   onShare,
   onSave,
-}: PdfPreviewProps): ReactNode {
+  failureMessage = 'Check that the phone has free space, then try again.',
+}: PdfPreviewProps & { failureMessage?: string }): ReactNode {
   const styles = useStyles();
 
   if (state.status === 'failed') {
@@ -29,7 +30,7 @@ export function PdfPreview({
           icon="file-alert-outline"
           tone="danger"
           title="Could not make the PDF"
-          message="Nothing in the job has been lost. Check that the phone has free space, then try again."
+          message={failureMessage}
         >
           <Button label="Retry" icon="refresh" onPress={onRetry} />
         </StateMessage>

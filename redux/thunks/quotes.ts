@@ -13,7 +13,7 @@ import { loadQuote, reserveQuoteNumber, storeSignature, storeSnapshot } from './
 export type IssueResult =
   | { status: 'issued'; quoteId: string }
   | { status: 'nameMissing' }
-  /** An error toast has named the cause. */
+  /** An error toast has named the cause, unless the job is no longer open. */
   | { status: 'failed' };
 
 const FAILED: IssueResult = { status: 'failed' };

@@ -14,13 +14,16 @@ import { formatQuoteTitle } from '@/domain/quote/quoteNumber';
 import { usePdfPreview } from '@/hooks/usePdfPreview';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectQuoteSummary } from '@/redux/selectors/quoteDocuments';
+import { selectQuoteSummary, selectSnapshotLoadStatus } from '@/redux/selectors/quoteDocuments';
 import { selectLatestQuote } from '@/redux/selectors/quotes';
 import { renderQuotePdf } from '@/redux/thunks/documents';
 import type { QuoteSummary } from '@/types/job';
 import type { ScreenProps } from '@/types/navigation';
 import type { Formatter } from '@/utils/createFormatter';
 import { toCalendarDate } from '@/utils/dates';
+
+const UNREADABLE_MESSAGE =
+  'This quote could not be read from the phone. Try again, or go back and update the quote.';
 
 function describeValidity(quote: QuoteSummary, now: Date, { formatDate }: Formatter): string {
   if (quote.signedAt) {
@@ -38,7 +41,13 @@ export function QuotePreviewScreen({
   const formatter = useFormatter();
   const quote = useAppSelector((state) => selectQuoteSummary(state, params));
   const latestQuote = useAppSelector((state) => selectLatestQuote(state, params.jobId));
-  const preview = usePdfPreview(useMemo(() => renderQuotePdf(params), [params]));
+  const isUnreadable = useAppSelector(
+    (state) => selectSnapshotLoadStatus(state, params) === 'unreadable',
+  );
+  const { jobId, quoteId } = params;
+  const preview = usePdfPreview(
+    useMemo(() => renderQuotePdf({ jobId, quoteId }), [jobId, quoteId]),
+  );
   if (!quote || !latestQuote) return null;
 
   const isLatest = quote.id === latestQuote.id;
@@ -79,7 +88,7 @@ export function QuotePreviewScreen({
           />
         </View>
       )}
-      <PdfPreview {...preview} />
+      <PdfPreview {...preview} failureMessage={isUnreadable ? UNREADABLE_MESSAGE : undefined} />
     </Screen>
   );
 }

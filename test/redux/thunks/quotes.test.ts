@@ -12,7 +12,7 @@ import type { Item } from '@/types/item';
 import type { Job } from '@/types/job';
 
 import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '../../builders';
-import { buildLimitCase } from '../../builders/documents';
+import { buildJobAtEveryLimit } from '../../builders/largeJobs';
 import { SIGNATURE_DRAWING } from '../../builders/quotes';
 import { launchStore } from '../../support/launchStore';
 
@@ -168,8 +168,8 @@ describe('issueQuote', () => {
     expect(getJob(nextStore, OTHER_JOB_ID).quotes[0]?.number).toBe(2);
   });
 
-  it('quotes a job that is at every count limit', async () => {
-    const { store, restartStore } = await launchWithJob({ ...buildLimitCase().job, id: JOB_ID });
+  it('quotes a job that is at every limit', async () => {
+    const { store, restartStore } = await launchWithJob({ ...buildJobAtEveryLimit(), id: JOB_ID });
 
     await issueRevision(store);
 

@@ -2,6 +2,7 @@ import { buildSettings } from '../../builders';
 import { buildIssuedQuote, buildMeasuredHouse } from '../../builders/quotes';
 import { drawSignature } from '../../e2e/support/drawSignature';
 import { openApp, tap } from '../../e2e/support/preview';
+import { buildScenario } from '../../e2e/support/scenario';
 import type { Scene } from '../scene';
 
 const { job, rateCard } = buildMeasuredHouse();
@@ -16,6 +17,12 @@ const settings = buildSettings({
 });
 
 const issuedQuote = buildIssuedQuote(job, settings, rateCard);
+
+const SCENARIOS = {
+  loading: buildScenario({ pdfOutcome: 'slow' }),
+  failed: buildScenario({ pdfOutcome: 'fail' }),
+  'save-only': buildScenario({ isSharingAvailable: false }),
+};
 
 export const QUOTE_SCENES: Scene[] = [
   {
@@ -54,8 +61,14 @@ export const QUOTE_SCENES: Scene[] = [
     },
   },
   {
-    name: 'quote-error',
+    name: 'quote-state',
     async run(page, capture) {
+      for (const [stateName, scenario] of Object.entries(SCENARIOS)) {
+        await openApp(page, { jobs: [job], settings }, scenario);
+        await tap(page, /^Zoë/);
+        await tap(page, 'Quote');
+        await capture(stateName);
+      }
       await openApp(page, { jobs: [issuedQuote.job] });
       await tap(page, /^Zoë/);
       await tap(page, 'View quote');
