@@ -96,7 +96,7 @@ h2 { font-size: 16pt; color: ${COLORS.header}; }
   vertical-align: top;
 }
 .inventory-total { font-size: 12pt; }
-.inventory-total, footer { break-before: avoid; }
+.inventory-total, footer, footer p + p { break-before: avoid; }
 
 .plan path { fill: none; }
 .plan .floor { fill: ${COLORS.surfaceWarm}; }
