@@ -39,6 +39,8 @@ interface ItemFormProps {
   onChange(changes: ItemChanges): boolean | void;
   /** Lets a dimension be empty. */
   onClear?(field: keyof Dimensions): void;
+  /** Further rows of the first card. */
+  children?: ReactNode;
 }
 
 export function ItemForm({
@@ -46,6 +48,7 @@ export function ItemForm({
   showsMissingValues,
   onChange,
   onClear,
+  children,
 }: ItemFormProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const hasFlag = (flag: HandlingFlag): boolean => draft.handling?.includes(flag) ?? false;
@@ -101,6 +104,7 @@ export function ItemForm({
           value={draft.included}
           onChange={(included) => onChange({ included })}
         />
+        {children}
       </Card>
       <Section title="Handling">
         <ChipGroup>
@@ -108,7 +112,8 @@ export function ItemForm({
             <Chip
               key={flag}
               role="checkbox"
-              {...HANDLING_FLAGS[flag]}
+              label={HANDLING_FLAGS[flag].label}
+              icon={hasFlag(flag) ? 'check' : HANDLING_FLAGS[flag].icon}
               isSelected={hasFlag(flag)}
               onPress={() => toggleFlag(flag)}
             />

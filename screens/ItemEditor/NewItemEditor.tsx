@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
@@ -73,15 +72,14 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
           showsMissingValues={status === 'incomplete'}
           onChange={(changes) => setDraft({ ...draft, ...changes })}
           onClear={(field) => setDraft({ ...draft, [field]: null })}
-        />
-        <Card>
+        >
           <SwitchRow
             label="Keep in my catalogue"
             hint="Add it to any job from My items"
             value={shouldKeep}
             onChange={setShouldKeep}
           />
-        </Card>
+        </ItemForm>
       </ScreenBody>
       <BottomBar>
         <VolumeTotal
