@@ -18,7 +18,6 @@ const quotedItemSchema = z.pick(itemSchema, {
   handling: true,
   note: true,
 });
-export type QuotedItem = z.infer<typeof quotedItemSchema>;
 
 export const quotedRoomSchema = z.extend(
   z.pick(roomSchema, {

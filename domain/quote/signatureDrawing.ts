@@ -1,6 +1,6 @@
 import type { SignatureDrawing } from '@/types/quote';
 
-export type StrokePoint = [x: number, y: number];
+type StrokePoint = [x: number, y: number];
 export type Stroke = StrokePoint[];
 
 /** Ink within a smaller square is an accidental touch, not a signature. */

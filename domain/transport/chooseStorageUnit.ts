@@ -11,7 +11,7 @@ const UNIT_AREAS_M2 = [25, 50, 75, 100, 150, 200, 300].map((areaSqFt) =>
 );
 const LARGEST_UNIT_AREA_M2 = Math.max(...UNIT_AREAS_M2);
 
-export interface StorageUnit {
+interface StorageUnit {
   /** Floor area that the goods take. */
   requiredAreaM2: number;
   unitAreaM2: number;

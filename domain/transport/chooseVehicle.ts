@@ -5,7 +5,7 @@ const DENSITY_KG_PER_M3 = 112;
 /** The part of a vehicle's gross volume that can be filled. */
 const USABLE_VOLUME_FRACTION = 0.85;
 
-export interface VehiclePlan {
+interface VehiclePlan {
   vehicle: Vehicle;
   loadCount: number;
   /** Part of the usable volume that each load takes, from 0 to 1. */

@@ -10,7 +10,7 @@ import type { AppThunk, ThunkContext } from '../types';
 import { editJob } from './editJob';
 import { loadQuote, reserveQuoteNumber, storeSignature, storeSnapshot } from './quoteDocuments';
 
-export type IssueResult =
+type IssueResult =
   | { status: 'issued'; quoteId: string }
   | { status: 'nameMissing' }
   /** An error toast has named the cause, unless the job is no longer open. */
