@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { LIGHT_COLORS } from '@/data/palette';
 import { getFootprint } from '@/domain/scan/boxes';
@@ -58,23 +58,26 @@ export function FakeLiveView({
     max[1] - min[1] + 2 * MARGIN_CM,
   ].join(' ');
   const layers = [
-    { faces: surfaceFaces, color: LIGHT_COLORS.onHeader, fillOpacity: 0.06 },
-    { faces: objectFaces, color: LIGHT_COLORS.accent, fillOpacity: 0.3 },
+    { faces: surfaceFaces, color: LIGHT_COLORS.onHeader, fillOpacity: 0.03 },
+    { faces: objectFaces, color: LIGHT_COLORS.accent, fillOpacity: 0.18 },
   ];
 
   return (
     <View style={styles.container}>
       <Svg width="100%" height="100%" viewBox={viewBox}>
         {layers.map(({ faces, color, fillOpacity }) => (
-          <Path
+          <G
             key={color}
-            d={faces.map(createPolygonPath).join('')}
             fill={color}
             fillOpacity={fillOpacity}
             stroke={color}
             strokeWidth={3}
             strokeLinejoin="round"
-          />
+          >
+            {faces.map((face, index) => (
+              <Path key={index} d={createPolygonPath(face)} />
+            ))}
+          </G>
         ))}
       </Svg>
     </View>
@@ -82,5 +85,5 @@ export function FakeLiveView({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', top: '18%', bottom: 0, left: 0, right: 0 },
+  container: { position: 'absolute', top: 96, bottom: 0, left: 0, right: 0 },
 });

@@ -1,9 +1,11 @@
 import { polygonArea } from 'd3-polygon';
 
 import type { FloorPlan, PlanPoint, PlanSegment } from '@/types/floorPlan';
+import type { Item } from '@/types/item';
 
 import { getEndPoints, getFootprint, getTopM } from './boxes';
 import type { InventoryRow } from './createInventory';
+import { isHob } from './getScanNote';
 import { getFloorPolygons } from './measureRoom';
 import type { ScanBox, ScannedRoom } from './parseCapturedRoom';
 import { calculateBounds, rotatePoint, subtractVectors, type Vector } from './vectors';
@@ -15,8 +17,10 @@ function calculateAlignmentAngle(boxes: ScanBox[]): number {
   return -Math.atan2(y, x);
 }
 
-/** Higher pieces are drawn later, except that chairs go under tables and sinks over their units. */
-function getLayer(box: ScanBox): number {
+/** Pieces are drawn in ascending order of this value, which is usually their top in metres. */
+function getLayer(box: ScanBox, item: Item): number {
+  // Drawn by height, wall cupboards and hobs would take the icons and taps of the appliances below.
+  if (item.scanNote === 'wallMounted' || isHob(box)) return -1;
   if (box.category === 'chair') return 0;
   return box.category === 'sink' ? Number.MAX_SAFE_INTEGER : getTopM(box);
 }
@@ -55,8 +59,8 @@ export function createFloorPlan(room: ScannedRoom, rows: InventoryRow[]): FloorP
     doors: room.doors.map(createSegment),
     windows: room.windows.map(createSegment),
     pieces: rows
-      .flatMap(({ item, boxes }) => boxes.map((box) => ({ itemId: item.id, box })))
-      .sort((first, second) => getLayer(first.box) - getLayer(second.box))
-      .map(({ itemId, box }) => ({ itemId, corners: getFootprint(box).map(createPoint) })),
+      .flatMap(({ item, boxes }) => boxes.map((box) => ({ item, box })))
+      .sort((first, second) => getLayer(first.box, first.item) - getLayer(second.box, second.item))
+      .map(({ item, box }) => ({ itemId: item.id, corners: getFootprint(box).map(createPoint) })),
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 
@@ -13,8 +14,16 @@ export function ElapsedTime({ isRunning }: { isRunning: boolean }): ReactNode {
 
   const time = `${Math.floor(elapsedSeconds / 60)}:${String(elapsedSeconds % 60).padStart(2, '0')}`;
   return (
-    <AppText role="timer" aria-label={`Elapsed time ${time}`} variant="strong" isNumeric>
+    <AppText
+      role="timer"
+      aria-label={`Elapsed time ${time}`}
+      variant="strong"
+      isNumeric
+      style={styles.time}
+    >
       · {time}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ time: { flexShrink: 0 } });

@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { CaptureView } from './CaptureView';
 import { ScanNotice } from './ScanNotice';
 import { ScanTopBar } from './ScanTopBar';
+import { UnsavedScanNotice } from './UnsavedScanNotice';
 import { useCameraPermission } from './useCameraPermission';
 
 /** Dark in both colour schemes, like the camera image. */
@@ -62,15 +63,11 @@ function ScanContent({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
 
   if (refusedScan) {
     return (
-      <ScanNotice
+      <UnsavedScanNotice
         {...topBarProps}
-        icon="tray-full"
-        title="This job is full"
-        message="The scan is not saved yet. Delete a room or some items from the job, then come back and save it."
-      >
-        <Button label="Open job" onPress={() => navigation.push('JobDetail', { jobId })} />
-        <Button label="Save scan" variant="secondary" onPress={() => saveScan(refusedScan)} />
-      </ScanNotice>
+        onOpenJob={() => navigation.push('JobDetail', { jobId })}
+        onSave={() => saveScan(refusedScan)}
+      />
     );
   }
   if (permission === 'pending') {

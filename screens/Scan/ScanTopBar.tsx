@@ -35,7 +35,7 @@ export function ScanTopBar({
         </AppText>
         {children}
       </View>
-      <View style={styles.button} />
+      <View style={styles.spacer} />
     </View>
   );
 }
@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     backgroundColor: SCANNER_COLORS.panel,
   },
   button: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
+  // Centres the title, and shrinks well before the title does.
+  spacer: { width: MIN_TARGET_SIZE, flexShrink: 1000 },
   title: {
     flexShrink: 1,
     flexDirection: 'row',

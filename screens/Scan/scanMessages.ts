@@ -67,5 +67,5 @@ export function getHint(instruction: ScanInstruction, wallCount: number): ScanMe
   if (wallCount === 0) return { icon: 'cube-scan', title: 'Point the camera at a wall' };
   return wallCount < USUAL_WALL_COUNT
     ? { icon: 'rotate-360', title: 'Turn slowly to the next wall' }
-    : { icon: 'sofa-outline', title: 'Point at each piece, then finish' };
+    : { icon: 'sofa-outline', title: 'Show each piece, then finish' };
 }

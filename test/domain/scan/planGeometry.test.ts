@@ -1,4 +1,4 @@
-import { createPlanGeometry } from '@/domain/scan/planGeometry';
+import { canFitIcon, createPlanGeometry } from '@/domain/scan/planGeometry';
 import type { FloorPlan } from '@/types/floorPlan';
 
 const NARROW_PLAN: FloorPlan = {
@@ -93,4 +93,19 @@ it('returns finite values for a plan without extent', () => {
   );
 
   expect(JSON.stringify(geometry)).not.toMatch(/NaN|Infinity|null/);
+});
+
+describe('canFitIcon', () => {
+  const bench = createPlanGeometry(NARROW_PLAN, 1).pieces[0]!;
+
+  it.each([
+    [80, true],
+    [81, false],
+  ])('for an icon of %i cm on a side of 80 cm returns %s', (iconSize, expected) => {
+    expect(canFitIcon([bench], bench, iconSize)).toBe(expected);
+  });
+
+  it('returns false for a piece under another', () => {
+    expect(canFitIcon([bench, { ...bench }], bench, 20)).toBe(false);
+  });
 });
