@@ -102,5 +102,10 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   nameTarget: { flex: 1, minHeight: TICK_BOX_SIZE },
   // The fixed width fits both labels at the largest text size, so the name never wraps anew.
-  allTarget: { width: 80, minHeight: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  allTarget: {
+    width: 88,
+    minHeight: TICK_BOX_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });
