@@ -8,6 +8,7 @@ import type { CameraPermission } from '@/types/scanner';
 import type { Services } from '@/types/services';
 
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
+import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
 import { DevApp } from './DevApp';
 import { loadScenarioStore } from './scenario/loadScenarioStore';
 
@@ -25,6 +26,8 @@ const services: Services = {
   }),
 };
 const storePromise = loadScenarioStore(AsyncStorage);
+
+if (Platform.OS === 'web') suppressClickAfterDrag();
 
 registerRootComponent(() => (
   <Suspense>
