@@ -53,7 +53,8 @@ function hasForeignSignature({ job, signatures }: JobBundle): boolean {
 /** Returns what the schema cannot see, as the end of a sentence about the job, or null. */
 export function findJobDefect(bundle: JobBundle): string | null {
   const { job, snapshots, signatures } = bundle;
-  const limitMessage = checkJobLimits(job);
+  // A restore can lengthen these three fields, and the next backup of that job must still open.
+  const limitMessage = checkJobLimits({ ...job, id: '', customerName: '', rateCardId: '' });
   if (limitMessage) return `is past a limit. ${limitMessage}`;
   if ([job, ...snapshots, ...signatures].some(isTooLarge)) {
     return `has a part larger than ${MAX_DOCUMENT_BYTES / 1_000_000} MB.`;

@@ -58,8 +58,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           <RowGroup>
             <ListRow
               icon="backup-restore"
-              title="Restore a backup or import a job"
-              subtitle="See what it holds before anything changes"
+              title="Restore a backup"
+              subtitle="Or import a job that was sent to you"
               onPress={() => !isExporting && navigation.navigate('Restore')}
             />
           </RowGroup>

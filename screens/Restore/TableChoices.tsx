@@ -22,7 +22,7 @@ const BACKUP_TEXTS: Record<RestoredTableName, TableText> = {
     icon: 'office-building-outline',
     title: 'Company and quote settings',
     restore: 'Filled in from the file',
-    choice: 'The file’s are different. Vehicles, charges and pieces from both are kept.',
+    choice: 'The file has other values. Vehicles, charges and pieces from both are kept.',
   },
   rateCards: {
     icon: 'tag-outline',
@@ -33,8 +33,8 @@ const BACKUP_TEXTS: Record<RestoredTableName, TableText> = {
   boxSizes: {
     icon: 'package-variant-closed',
     title: 'Box volumes',
-    restore: 'The file’s replace the standard ones',
-    choice: 'The file’s are different. They set the volume of the boxes in every job.',
+    restore: 'Taken from the file',
+    choice: 'The file has other values. They set the volume of the boxes in every job.',
   },
 };
 
@@ -46,7 +46,7 @@ const TABLE_TEXTS: Record<BackupFile['kind'], typeof BACKUP_TEXTS> = {
       icon: 'cash-multiple',
       title: 'Currency and units',
       restore: 'Set to match the file',
-      choice: 'The file’s are different. Your choice applies to every job.',
+      choice: 'The file has other values. Your choice applies to every job.',
     },
   },
 };

@@ -1,6 +1,9 @@
+import { copyBundle } from '@/domain/backup/copyBundle';
 import { parseFile } from '@/domain/backup/parseFile';
 import { PROBLEMS } from '@/domain/backup/problems';
+import { measureJobBytes } from '@/domain/job/checkJobLimits';
 import type { BackupFile, JobBundle } from '@/types/backup';
+import { JOB_LIMITS } from '@/types/limits';
 
 import { buildItem, buildRateCard, buildRoom } from '../../builders';
 import {
@@ -36,6 +39,14 @@ describe('an intact file', () => {
     ['indented with tabs and unescaped', JSON.stringify(JSON.parse(TEXT), null, '\t')],
   ])('parses %s', async (_name, text) => {
     expect(await parseText(text)).toEqual({ file: FILE });
+  });
+
+  it('parses with the restored copy of a job that is at the size limit', async () => {
+    const job = { ...BUNDLE.job, dismissedFindingIds: [''] };
+    job.dismissedFindingIds = ['a'.repeat(JOB_LIMITS.sizeBytes - measureJobBytes(job))];
+    const file = buildBackupFile([copyBundle({ ...BUNDLE, job })]);
+
+    expect(await parseText(toFileText(file))).toEqual({ file });
   });
 
   it('loses an entitlement and a sensor flag that were added to it', async () => {

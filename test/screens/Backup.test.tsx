@@ -1,0 +1,165 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildJob, buildRateCard, buildSettings } from '../builders';
+import {
+  buildBackupFile,
+  buildJobFile,
+  buildPickedFile,
+  buildSignedBundle,
+  toFileText,
+  toStoredData,
+} from '../builders/backups';
+import { MemoryRepository } from '../fakes/MemoryRepository';
+import { flushUpdates, press, renderApp } from '../support/renderApp';
+import type { StoredData } from '../support/seedRepository';
+
+const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
+const BACKUP_TEXT = toFileText(buildBackupFile([BUNDLE], { settings: { companyName: 'File' } }));
+const CONFLICTING_DATA = toStoredData({
+  ...BUNDLE,
+  job: { ...BUNDLE.job, versionVector: { crew: 1 } },
+});
+
+async function openBackup(data: StoredData = {}, repository = new MemoryRepository()) {
+  const app = await renderApp({ ...data, services: { repository } });
+  await press('Settings');
+  await press(/^Backup and restore/);
+  return app;
+}
+
+async function openFile(text: string | null, data: StoredData = {}) {
+  const app = await openBackup(data);
+  app.files.pickedFile = text === null ? null : buildPickedFile(text);
+  await press(/^Restore a backup/);
+  await press('Choose file');
+  return app;
+}
+
+function pressTwice(name: string) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+}
+
+describe('Backup', () => {
+  it('shows the date of the last backup, also after a restart', async () => {
+    const app = await openBackup(toStoredData(BUNDLE));
+    expect(screen.getByText('Never')).toBeOnTheScreen();
+    await press('Save backup');
+    await app.restartApp();
+    await press('Settings');
+    await press(/^Backup and restore/);
+
+    expect(app.files.savedFiles).toMatchObject([{ name: 'Roomtally-backup-2027-01-11.json' }]);
+    expect(screen.getByText('11 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('shows progress and shares once for a double tap', async () => {
+    const app = await openBackup(toStoredData(BUNDLE));
+    pressTwice('Share backup');
+    expect(await screen.findByRole('progressbar', { name: 'Making your backup' })).toBeTruthy();
+    await flushUpdates();
+
+    expect(app.files.sharedFiles).toHaveLength(1);
+  });
+
+  it('says how many unreadable jobs it left out', async () => {
+    const repository = new MemoryRepository();
+    repository.jobs.set('a', '{').set('b', '{');
+    await openBackup({}, repository);
+    await press('Share backup');
+
+    expect(screen.getByText('This backup leaves out 2 jobs')).toBeOnTheScreen();
+  });
+});
+
+describe('Restore', () => {
+  it('stays on its first step when the picker is cancelled', async () => {
+    await openFile(null);
+
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+  });
+
+  it('names the cause of a refused file and stores nothing', async () => {
+    const app = await openFile(BACKUP_TEXT.slice(0, -10));
+
+    expect(screen.getByRole('heading', { name: 'The file is incomplete' })).toBeOnTheScreen();
+    expect(app.repository.jobs.size).toBe(0);
+  });
+
+  it('shows what it will add before it stores anything', async () => {
+    const app = await openFile(BACKUP_TEXT);
+
+    expect(screen.getByRole('heading', { name: 'To add · 1' })).toBeOnTheScreen();
+    expect(screen.getByText('Lena Hartmann')).toBeOnTheScreen();
+    expect(app.repository.jobs.size).toBe(0);
+  });
+
+  it('restores once for a double tap, and lists the job', async () => {
+    const app = await openFile(BACKUP_TEXT);
+    const writeJob = jest.spyOn(app.repository, 'writeJob');
+    pressTwice('Restore backup');
+    await flushUpdates();
+    expect(screen.getByText('1 job added.')).toBeOnTheScreen();
+    await press('Go to jobs');
+
+    expect(writeJob).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole('button', { name: /^Lena Hartmann/ })).toBeOnTheScreen();
+  });
+
+  it('keeps both versions of a conflict by default', async () => {
+    await openFile(BACKUP_TEXT, CONFLICTING_DATA);
+    expect(screen.getByRole('radio', { name: 'Keep both' })).toBeChecked();
+    await press('Restore backup');
+    await press('Go to jobs');
+
+    expect(screen.getAllByRole('button', { name: /^Lena Hartmann/ })).toHaveLength(2);
+    expect(screen.getByText('Lena Hartmann (restored copy)')).toBeOnTheScreen();
+  });
+
+  it('asks before the settings of the file replace those of the user', async () => {
+    const app = await openFile(BACKUP_TEXT, { settings: buildSettings({ companyName: 'Phone' }) });
+    const choice = within(screen.getByLabelText('Company and quote settings'));
+    fireEvent.press(choice.getByRole('radio', { name: 'Use the file’s' }));
+    await press('Restore backup');
+    expect(app.repository.tables.get('settings')).toContain('"companyName":"Phone"');
+    await press('Replace');
+
+    expect(app.repository.tables.get('settings')).toContain('"companyName":"File"');
+  });
+
+  it('completes on a second try after a failed write', async () => {
+    const app = await openFile(BACKUP_TEXT);
+    app.repository.shouldFailWrites = true;
+    await press('Restore backup');
+    expect(screen.getByRole('heading', { name: 'The restore did not finish' })).toBeOnTheScreen();
+    app.repository.shouldFailWrites = false;
+    await press('Try again');
+    await press('Restore backup');
+
+    expect(screen.getByText('1 job added.')).toBeOnTheScreen();
+  });
+
+  it('says when a file holds nothing new', async () => {
+    const data = { ...toStoredData(BUNDLE), rateCards: [buildRateCard()] };
+    await openFile(toFileText(buildJobFile(BUNDLE)), data);
+
+    expect(screen.getByText('This phone already has it all')).toBeOnTheScreen();
+  });
+
+  it('says when the currency of a shared job differs', async () => {
+    await openFile(toFileText(buildJobFile(BUNDLE, 'GBP')), { rateCards: [buildRateCard()] });
+
+    expect(screen.getByText('The file is priced in GBP')).toBeOnTheScreen();
+    expect(screen.getByText(/This phone uses EUR/)).toBeOnTheScreen();
+  });
+
+  it('leads to Upgrade when a new shared job is past the free limit', async () => {
+    const jobs = [buildJob(), buildJob()];
+    const app = await openFile(toFileText(buildJobFile(BUNDLE)), { jobs });
+    await press('Get Pro to import');
+
+    expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
+    expect(app.repository.jobs.size).toBe(2);
+  });
+});
