@@ -8,6 +8,7 @@ import type { CameraPermission } from '@/types/scanner';
 import type { Services } from '@/types/services';
 
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
+import { growMultilineFields } from './browser/growMultilineFields';
 import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
 import { DevApp } from './DevApp';
 import { loadScenarioStore } from './scenario/loadScenarioStore';
@@ -27,7 +28,10 @@ const services: Services = {
 };
 const storePromise = loadScenarioStore(AsyncStorage);
 
-if (Platform.OS === 'web') suppressClickAfterDrag();
+if (Platform.OS === 'web') {
+  growMultilineFields();
+  suppressClickAfterDrag();
+}
 
 registerRootComponent(() => (
   <Suspense>

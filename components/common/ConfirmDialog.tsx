@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { createStyles, RADII, SPACING } from '@/components/theme';
 import type { IconName } from '@/types/icon';
@@ -8,6 +8,7 @@ import type { IconName } from '@/types/icon';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
+import { ThemedPortal } from './ThemedPortal';
 
 interface ConfirmDialogProps {
   title: string;
@@ -38,7 +39,7 @@ export function ConfirmDialog({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ThemedPortal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} size={56} />
@@ -58,7 +59,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ThemedPortal>
   );
 }
 

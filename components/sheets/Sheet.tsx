@@ -5,12 +5,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { ThemedPortal } from '@/components/common/ThemedPortal';
 import { useBackButton } from '@/components/common/useBackButton';
 import {
   createStyles,
@@ -37,7 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ThemedPortal>
       <Animated.View
         aria-modal
         onAccessibilityEscape={onClose}
@@ -68,7 +68,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
-    </Portal>
+    </ThemedPortal>
   );
 }
 

@@ -31,7 +31,7 @@ export function RowDescription({ row, loadedCount }: RowDescriptionProps): React
       {item?.handling?.length ? (
         <View style={styles.flags}>
           {item.handling.map((flag) => (
-            <Pill key={flag} tone="warning" {...HANDLING_FLAGS[flag]} />
+            <Pill key={flag} tone="info" {...HANDLING_FLAGS[flag]} />
           ))}
         </View>
       ) : null}

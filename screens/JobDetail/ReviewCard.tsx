@@ -65,8 +65,7 @@ export function ReviewCard({ job, onAddRoom }: ReviewCardProps): ReactNode {
           {findings.length > 1 && (
             <View style={styles.pager}>
               <TextButton
-                icon="chevron-right"
-                label={`${index + 1} of ${findings.length}`}
+                label={`Next (${index + 1}/${findings.length})`}
                 color="text"
                 onPress={() => setRequestedIndex(index + 1)}
               />

@@ -13,11 +13,14 @@ export function findControlProblems(page: Page) {
 
       const name = control.ariaLabel ?? control.innerText;
       const { offsetWidth, offsetHeight } = control;
+      // A piece on a floor plan is drawn to scale. A full-size target lies behind it, and it has a row.
+      const isToScale = name.startsWith('On the plan');
       const needsState = ['switch', 'radio', 'checkbox'].includes(control.role ?? '');
       return [
         !name && `No name: ${control.outerHTML.slice(0, 120)}`,
         needsState && !control.ariaChecked && `No checked state: ${name}`,
-        Math.min(offsetWidth, offsetHeight) < minSize &&
+        !isToScale &&
+          Math.min(offsetWidth, offsetHeight) < minSize &&
           `Target of ${offsetWidth} × ${offsetHeight}: ${name}`,
       ].filter(Boolean);
     });
