@@ -60,7 +60,12 @@ export function Chip({
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
   face: { pointerEvents: 'none' },
   chip: { borderRadius: RADII.full, borderColor: colors.border, backgroundColor: colors.surface },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },

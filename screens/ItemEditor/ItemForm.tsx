@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipRow';
@@ -10,6 +11,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { Stepper } from '@/components/fields/Stepper';
 import { SwitchRow } from '@/components/fields/Switch';
 import { TextField } from '@/components/fields/TextField';
+import { useFormatter } from '@/components/format/useFormatter';
 import { SPACING } from '@/components/theme';
 import { HANDLING_FLAGS, ITEM_CATEGORIES } from '@/data/itemLabels';
 import {
@@ -19,6 +21,7 @@ import {
   type HandlingFlag,
 } from '@/types/item';
 import { MAX_LENGTHS, RANGES } from '@/types/limits';
+import { getUnitSymbol } from '@/utils/units';
 
 import type { ItemChanges, ItemDraft } from './itemDraft';
 
@@ -28,8 +31,8 @@ const DIMENSIONS = [
   { field: 'heightCm', label: 'Height' },
 ] as const;
 
-/** Fits a label, four digits and a unit at the default text size. */
-const MIN_DIMENSION_WIDTH = 100;
+/** Fits the longest label at the default text size. */
+const MIN_DIMENSION_WIDTH = 88;
 
 interface ItemFormProps {
   draft: ItemDraft;
@@ -51,6 +54,7 @@ export function ItemForm({
   children,
 }: ItemFormProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const { unitSystem } = useFormatter();
   const hasFlag = (flag: HandlingFlag): boolean => draft.handling?.includes(flag) ?? false;
 
   function toggleFlag(toggledFlag: HandlingFlag): void {
@@ -72,11 +76,15 @@ export function ItemForm({
           onChange={(name) => onChange({ name })}
         />
         <View style={styles.dimensions}>
+          <AppText variant="strong" style={styles.dimensionsTitle}>
+            {`Size in ${getUnitSymbol('dimension', unitSystem)}`}
+          </AppText>
           {DIMENSIONS.map(({ field, label }) => (
             <NumberField
               key={field}
               label={label}
               measure="dimension"
+              suffix=""
               value={draft[field]}
               range={RANGES.dimensionCm}
               decimalCount={1}
@@ -145,4 +153,5 @@ export function ItemForm({
 
 const styles = StyleSheet.create({
   dimensions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  dimensionsTitle: { width: '100%' },
 });

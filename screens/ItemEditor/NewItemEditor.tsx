@@ -53,7 +53,7 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
   function addDraft(): void {
     if (draft.name === '' || !hasDimensions(draft)) {
       setStatus('incomplete');
-      dispatch(showToast({ message: 'Enter a name and all three sizes.', tone: 'error' }));
+      dispatch(showToast({ message: 'Enter a name and a size.', tone: 'error' }));
       return;
     }
     const catalogueId = shouldKeep ? dispatch(keepCustomPiece(draft)) : undefined;
