@@ -67,5 +67,7 @@ export function readNumberInput(
       error: `Enter a ${kind} from ${locale.formatNumber(min)} to ${locale.formatNumber(max)}`,
     };
   }
-  return { value: measure ? toStoredUnits(typedValue, measure, locale.unitSystem) : typedValue };
+  const value = measure ? toStoredUnits(typedValue, measure, locale.unitSystem) : typedValue;
+  // Binary error in the conversion can take a typed bound outside the range of the schema.
+  return { value: Math.min(Math.max(value, range.min), range.max) };
 }

@@ -31,6 +31,16 @@ describe('readNumberInput', () => {
     });
   });
 
+  it.each([
+    ['volumeRate', '2831684.6592'],
+    ['distanceRate', '160934400'],
+  ] as const)('stores the highest imperial %s within the metric range', (measure, text) => {
+    const rules = { range: RANGES.money, decimalCount: 4, measure };
+    const { value } = readNumberInput(text, rules, createLocale('imperial')) as { value: number };
+
+    expect(value).toBeLessThanOrEqual(RANGES.money.max);
+  });
+
   it('stores inches within the metric range, and they read back as typed', () => {
     const locale = createLocale('imperial', ',');
 
