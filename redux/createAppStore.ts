@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
+import { createLaunchId } from '@/domain/backup/versionVectors';
 import type { Services } from '@/types/services';
 
 import { createPersistenceListener } from './persistence/createPersistenceListener';
@@ -11,7 +12,8 @@ import type { AppStore, ThunkContext } from './types';
 /** Returns the store of one launch. Dispatch `loadApp()` to fill it. */
 export function createAppStore(services: Services): AppStore {
   const writeQueue = createWriteQueue((status) => store.dispatch(setSaveStatus(status)));
-  const context: ThunkContext = { ...services, writeQueue, launchId: services.createId() };
+  const launchId = createLaunchId(services.createId());
+  const context: ThunkContext = { ...services, writeQueue, launchId };
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

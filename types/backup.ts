@@ -5,7 +5,7 @@ import { rateCardSchema } from './price';
 import { SCHEMA_VERSION, timestampSchema } from './primitives';
 import { quoteSnapshotSchema, signatureSchema } from './quote';
 import { boxSizesSchema } from './room';
-import { settingsSchema } from './settings';
+import { printedSettingsSchema, settingsSchema } from './settings';
 
 export const FILE_FORMAT = 'roomtally';
 
@@ -44,8 +44,8 @@ export type BackupHeader = z.infer<typeof backupHeaderSchema>;
 
 const jobHeaderSchema = z.extend(commonHeaderSchema, {
   kind: z.literal('job'),
-  /** The settings that the price depends on. */
-  settings: z.pick(settingsSchema, { currency: true, unitSystem: true }),
+  /** Without them, the job's quote would count as changed on the phone that imports it. */
+  settings: printedSettingsSchema,
 });
 
 /** Every field of an exported file but `jobs`. */

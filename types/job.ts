@@ -30,6 +30,7 @@ export const quoteSummarySchema = z.object({
   signedAt: z.nullable(timestampSchema),
 });
 export type QuoteSummary = z.infer<typeof quoteSummarySchema>;
+export type QuoteIdentity = Pick<QuoteSummary, 'number' | 'revision'>;
 
 /** `[unitIndex, loadedAtEpochSeconds]`. */
 const tickSchema = z.tuple([z.int().check(z.gte(0)), z.int()]);

@@ -36,12 +36,14 @@ export const JOB_LIMITS = {
   itemRowCount: 1500,
   pieceCount: 10_000,
   extraChargeCount: 50,
+  /** Checked when a revision is issued. A restore may merge more. */
+  revisionCount: 100,
   /** UTF-8 size of the job document without its ticks and quote summaries. */
   sizeBytes: 750_000,
 } as const;
 
-/** UTF-8 size of any stored document. Some Android devices store a larger one and cannot read it. */
-export const MAX_DOCUMENT_BYTES = 1_000_000;
+/** UTF-8 size of any stored document. Some Android devices cannot read a row over 1 MiB. */
+export const MAX_DOCUMENT_BYTES = 1_040_000;
 
 export const SETTINGS_LIMITS = {
   rateCardCount: 100,

@@ -22,6 +22,8 @@ const tablesSchema = z.object({
   entitlement: entitlementSchema,
   /** Kept apart from `settings`, so that losing or replacing the settings repeats no number. */
   lastQuoteNumber: z.int().check(z.gte(0)),
+  /** The highest revision above 1 of each quote number. After a restore, jobs can share a number. */
+  lastRevisions: z.record(z.string(), z.int()),
 });
 
 /** The documents that exist once per installation. */

@@ -10,7 +10,7 @@ interface SettingsMergeInput {
   defaults: Settings;
   file: BackupFile;
   source: Source;
-  /** Rates that the owner entered are in the phone's currency, which then counts as chosen. */
+  /** The currency then counts as chosen, and so does every setting when one job is imported. */
   hasOwnRates: boolean;
 }
 
@@ -35,7 +35,7 @@ function areDetailsUntouched({ phone, defaults, file, hasOwnRates }: SettingsMer
   return (
     isEqual(printedSettingsSchema.parse(phone), printedSettingsSchema.parse(defaults)) &&
     phone.logoFileName === null &&
-    (!hasOwnRates || file.settings.currency === phone.currency)
+    (!hasOwnRates || (file.kind === 'backup' && file.settings.currency === phone.currency))
   );
 }
 

@@ -45,7 +45,11 @@ export function mergeTables(
   const restoredJobs = jobs
     .filter((plannedJob) => usesFileVersion(plannedJob, choices))
     .map(({ bundle }) => bundle.job);
-  const usesFileBoxes = choices.boxSizes === 'file' || isEqual(phone.boxSizes, DEFAULT_BOX_SIZES);
+  const hasOwnRates = !areRatesUntouched(phone.rateCards);
+  // Importing one job must not reprice the jobs of an owner who has kept the default volumes.
+  const areBoxesUntouched =
+    isEqual(phone.boxSizes, DEFAULT_BOX_SIZES) && !(hasOwnRates && file.kind === 'job');
+  const usesFileBoxes = choices.boxSizes === 'file' || areBoxesUntouched;
 
   return {
     ...mergeRateCards(phone.rateCards, file, restoredJobs, choices.rateCards),
@@ -55,7 +59,7 @@ export function mergeTables(
       defaults: phone.defaultSettings,
       file,
       source: choices.settings,
-      hasOwnRates: !areRatesUntouched(phone.rateCards),
+      hasOwnRates,
     }),
   };
 }
@@ -111,4 +115,15 @@ export function getLastQuoteNumber(file: BackupFile): number {
   }
   // The next number must fit the settings. The last one of the range is never issued.
   return Math.min(lastNumber, RANGES.quoteNumber.max - 1);
+}
+
+export function mergeLastRevisions(
+  phoneRevisions: Tables['lastRevisions'],
+  file: BackupFile,
+): Tables['lastRevisions'] {
+  const lastRevisions = { ...phoneRevisions };
+  for (const { number, revision } of file.jobs.flatMap(({ job }) => job.quotes)) {
+    if (revision > (lastRevisions[number] ?? 1)) lastRevisions[number] = revision;
+  }
+  return lastRevisions;
 }

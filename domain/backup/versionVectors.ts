@@ -2,6 +2,14 @@ import type { Job } from '@/types/job';
 
 type VersionVector = Job['versionVector'];
 
+/** The last group of a UUID: 48 random bits. */
+const LAUNCH_ID_LENGTH = 12;
+
+/** Returns a short id, because a job keeps one vector entry for each launch that edited it. */
+export function createLaunchId(uuid: string): string {
+  return uuid.slice(-LAUNCH_ID_LENGTH);
+}
+
 function hasUnseenEdit(vector: VersionVector, other: VersionVector): boolean {
   return Object.entries(vector).some(([launchId, count]) => count > (other[launchId] ?? 0));
 }

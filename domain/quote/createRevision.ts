@@ -1,25 +1,22 @@
 import type { QuoteSummary } from '@/types/job';
-import type { QuoteContent, QuoteSnapshot } from '@/types/quote';
+import type { QuoteSnapshot } from '@/types/quote';
 import { addCalendarDays, toCalendarDate } from '@/utils/dates';
 
-interface RevisionInput extends Pick<QuoteSnapshot, 'id' | 'jobId' | 'number' | 'languageTag'> {
-  content: QuoteContent;
-  previousQuotes: readonly QuoteSummary[];
+interface RevisionInput extends Omit<QuoteSnapshot, 'issuedOn' | 'validUntil'> {
   now: Date;
 }
 
 /** Returns the snapshot of a job's next revision, and the summary that the job keeps of it. */
-export function createRevision({ previousQuotes, now, ...fields }: RevisionInput): {
+export function createRevision({ now, ...fields }: RevisionInput): {
   snapshot: QuoteSnapshot;
   summary: QuoteSummary;
 } {
-  const { id, number, content } = fields;
-  const revision = Math.max(0, ...previousQuotes.map((quote) => quote.revision)) + 1;
+  const { id, number, revision, content } = fields;
   const issuedOn = toCalendarDate(now);
   const validUntil = addCalendarDays(issuedOn, content.job.validityDays);
 
   return {
-    snapshot: { ...fields, revision, issuedOn, validUntil },
+    snapshot: { ...fields, issuedOn, validUntil },
     summary: {
       id,
       number,

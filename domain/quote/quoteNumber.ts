@@ -1,6 +1,4 @@
-import type { QuoteSummary } from '@/types/job';
-
-type QuoteIdentity = Pick<QuoteSummary, 'number' | 'revision'>;
+import type { QuoteIdentity } from '@/types/job';
 
 export function formatQuoteNumber(quoteNumber: number): string {
   return String(quoteNumber).padStart(4, '0');

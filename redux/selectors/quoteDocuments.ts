@@ -12,7 +12,7 @@ function selectDocuments(state: RootState, reference: QuoteReference): QuoteDocu
 }
 
 /** A missing document counts as unreadable: its job references it. */
-function getLoadStatus(result: QuoteDocuments[keyof QuoteDocuments]): DocumentLoadStatus {
+function getLoadStatus(result: QuoteDocuments['snapshot' | 'signature']): DocumentLoadStatus {
   if (!result) return 'loading';
   return result.status === 'found' ? 'ready' : 'unreadable';
 }
@@ -22,6 +22,10 @@ export function selectQuoteSummary(
   { jobId, quoteId }: QuoteReference,
 ): QuoteSummary | undefined {
   return selectJob(state, jobId)?.quotes.find((quote) => quote.id === quoteId);
+}
+
+export function selectIsQuoteUnconfirmed(state: RootState, reference: QuoteReference): boolean {
+  return selectDocuments(state, reference)?.isUnconfirmed ?? false;
 }
 
 export function selectSnapshot(

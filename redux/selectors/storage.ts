@@ -14,3 +14,8 @@ export function selectSaveStatus(state: RootState): SaveStatus {
 export function selectUnreadableTables(state: RootState): UnreadableTables {
   return state.storage.unreadableTables;
 }
+
+/** Ignores the entitlement, which the store can report again. */
+export function selectAreTablesReadable(state: RootState): boolean {
+  return Object.keys(selectUnreadableTables(state)).every((name) => name === 'entitlement');
+}

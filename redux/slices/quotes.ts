@@ -10,6 +10,8 @@ import { closeJob, removeJob, replaceSummaries } from './jobs';
 export interface QuoteDocuments {
   snapshot?: ReadResult<QuoteSnapshot>;
   signature?: ReadResult<Signature>;
+  /** True until the job's record of this revision, or of its signing, is known to be stored. */
+  isUnconfirmed?: boolean;
 }
 
 /** Keyed by job id, then by quote id. */

@@ -7,6 +7,7 @@ import {
   FREE_ENTITLEMENT,
 } from '@/data/defaults';
 import type { Entitlement } from '@/types/billing';
+import type { QuoteIdentity } from '@/types/job';
 import type { RateCard } from '@/types/price';
 import type { Tables } from '@/types/repository';
 import type { BoxSizes } from '@/types/room';
@@ -18,6 +19,7 @@ const initialState: Tables = {
   boxSizes: DEFAULT_BOX_SIZES,
   entitlement: FREE_ENTITLEMENT,
   lastQuoteNumber: 0,
+  lastRevisions: {},
 };
 
 export const tablesSlice = createSlice({
@@ -43,6 +45,9 @@ export const tablesSlice = createSlice({
       state.lastQuoteNumber = payload;
       state.settings.nextQuoteNumber = payload + 1;
     },
+    setLastRevision(state, { payload }: PayloadAction<QuoteIdentity>) {
+      state.lastRevisions[payload.number] = payload.revision;
+    },
   },
 });
 
@@ -53,4 +58,5 @@ export const {
   setBoxSizes,
   setEntitlement,
   setLastQuoteNumber,
+  setLastRevision,
 } = tablesSlice.actions;

@@ -2,6 +2,7 @@ import { compareJob, getResolution, mergeJob } from '@/domain/backup/mergeJob';
 import {
   checkTableLimits,
   getLastQuoteNumber,
+  mergeLastRevisions,
   mergeTables,
   type TableMerge,
 } from '@/domain/backup/mergeTables';
@@ -13,7 +14,7 @@ import { mapInBatches } from '@/utils/mapInBatches';
 
 import { selectJobCount } from '../selectors/jobs';
 import { selectIsImportBlocked, selectPhoneTables } from '../selectors/restore';
-import { selectUnreadableTables } from '../selectors/storage';
+import { selectAreTablesReadable } from '../selectors/storage';
 import { setTables } from '../slices/tables';
 import type { AppThunk } from '../types';
 import { reloadJobs } from './jobList';
@@ -45,9 +46,12 @@ function restoreTables(file: BackupFile, merge: TableMerge): AppThunk<Promise<vo
       nextQuoteNumber: Math.max(phone.settings.nextQuoteNumber, lastQuoteNumber + 1),
       lastBackupAt: phone.settings.lastBackupAt ?? (isWholePhone ? file.exportedAt : null),
     };
-    // Rates come second: stored alone, they would make the phone's currency count as chosen.
-    await dispatch(storeTables({ settings, lastQuoteNumber }));
-    await dispatch(storeTables({ rateCards: merge.rateCards, boxSizes: merge.boxSizes }));
+    const lastRevisions = mergeLastRevisions(phone.lastRevisions, file);
+    // Rates come second: stored alone, they would make the phone's settings count as chosen.
+    await dispatch(
+      storeTables({ settings, boxSizes: merge.boxSizes, lastQuoteNumber, lastRevisions }),
+    );
+    await dispatch(storeTables({ rateCards: merge.rateCards }));
 
     const previousLogoName = phone.settings.logoFileName;
     if (previousLogoName && previousLogoName !== logoFileName) {
@@ -107,8 +111,7 @@ export function applyRestore(
     if (!(await dispatch(retrySaves()))) return PROBLEMS.unsavedChanges;
 
     const state = getState();
-    const unreadableNames = Object.keys(selectUnreadableTables(state));
-    if (unreadableNames.some((name) => name !== 'entitlement')) return PROBLEMS.unreadableTables;
+    if (!selectAreTablesReadable(state)) return PROBLEMS.unreadableTables;
     if (selectIsImportBlocked(state, plan, clock.getNow())) return PROBLEMS.jobLimit;
     const merge = mergeTables(selectPhoneTables(state, locale), plan, choices);
     const limitProblem = checkTableLimits(merge);

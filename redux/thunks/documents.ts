@@ -20,7 +20,7 @@ import { selectBoxSizes, selectEntitlement, selectSettings } from '../selectors/
 import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 import { openJob } from './jobs';
-import { loadQuote } from './quoteDocuments';
+import { confirmQuoteStored, loadQuote } from './quoteDocuments';
 
 const JOB_DOCUMENTS = {
   crewSheet: { fileNamePrefix: 'Crew-sheet', renderHtml: renderCrewSheetHtml },
@@ -46,7 +46,10 @@ function printHtml(request: PdfRequest): AppThunk<Promise<PdfViewerProps>> {
   });
 }
 
-/** Renders a revision from its snapshot. Rejects when the snapshot is unreadable or printing fails. */
+/**
+ * Renders a revision from its snapshot. Rejects when the snapshot is unreadable, when a kill could
+ * still lose the revision or its signing, or when printing fails.
+ */
 export function renderQuotePdf(reference: QuoteReference): AppThunk<Promise<PdfViewerProps>> {
   return async (dispatch, getState) => {
     const { jobId, quoteId } = reference;
@@ -54,6 +57,9 @@ export function renderQuotePdf(reference: QuoteReference): AppThunk<Promise<PdfV
     await dispatch(loadQuote(reference));
     const snapshot = selectSnapshot(getState(), reference);
     if (!snapshot) throw new Error(`Snapshot ${quoteId} of job ${jobId} is unreadable`);
+    if (!(await dispatch(confirmQuoteStored(reference)))) {
+      throw new Error(`Revision ${quoteId} of job ${jobId} is not stored`);
+    }
 
     if (selectSignatureLoadStatus(getState(), reference) === 'unreadable') {
       const message = 'The signature could not be read, so this copy is unsigned.';

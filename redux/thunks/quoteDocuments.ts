@@ -1,23 +1,17 @@
-import type { QuoteReference } from '@/types/job';
-import { RANGES } from '@/types/limits';
+import type { Job, QuoteReference } from '@/types/job';
 import type { QuoteSnapshot, Signature } from '@/types/quote';
-import type { TableName } from '@/types/repository';
 
 import {
+  selectIsQuoteUnconfirmed,
   selectQuoteSummary,
   selectSignatureLoadStatus,
   selectSnapshotLoadStatus,
 } from '../selectors/quoteDocuments';
-import { selectUnreadableTables } from '../selectors/storage';
-import { selectNextQuoteNumber } from '../selectors/tables';
+import { selectSaveStatus } from '../selectors/storage';
 import { receiveQuoteDocuments, type QuoteDocuments } from '../slices/quotes';
-import { setLastQuoteNumber } from '../slices/tables';
-import { showToast } from '../slices/toast';
-import type { AppThunk, RootState } from '../types';
-import { attemptWrite, reportSaveFailure, retrySaves } from './saves';
-
-/** A quote made from the defaults that stand in for one of these tables would be wrong. */
-const QUOTED_TABLE_NAMES: TableName[] = ['settings', 'rateCards', 'boxSizes', 'lastQuoteNumber'];
+import type { AppThunk } from '../types';
+import { editJob } from './editJob';
+import { attemptWrite, retrySaves } from './saves';
 
 /** Loads the snapshot and signature of a revision of an open job, and retries unreadable ones. */
 export function loadQuote(reference: QuoteReference): AppThunk<Promise<void>> {
@@ -31,41 +25,6 @@ export function loadQuote(reference: QuoteReference): AppThunk<Promise<void>> {
     const snapshot = await repository.readSnapshot(reference);
     const signed = isSigned ? { signature: await repository.readSignature(reference) } : {};
     dispatch(receiveQuoteDocuments({ ...reference, snapshot, ...signed }));
-  };
-}
-
-function checkQuotedTables(state: RootState): string | null {
-  const unreadableTables = selectUnreadableTables(state);
-  return QUOTED_TABLE_NAMES.some((name) => unreadableTables[name])
-    ? 'Your settings could not be read. Reset them before you quote.'
-    : null;
-}
-
-function checkQuoteNumber(quoteNumber: number): string | null {
-  // The number after `quoteNumber` must still fit in `settings.nextQuoteNumber`.
-  const maxNumber = RANGES.quoteNumber.max - 1;
-  return quoteNumber > maxNumber
-    ? `Quote numbers end at ${maxNumber.toLocaleString('en-GB')}.`
-    : null;
-}
-
-/**
- * Takes the next quote number, and resolves to it once the raised counter is stored. Resolves to
- * null, with an error toast, on failure.
- */
-export function reserveQuoteNumber(): AppThunk<Promise<number | null>> {
-  return async (dispatch, getState) => {
-    const quoteNumber = selectNextQuoteNumber(getState());
-    const message = checkQuotedTables(getState()) ?? checkQuoteNumber(quoteNumber);
-    if (message) {
-      dispatch(showToast({ message, tone: 'error' }));
-      return null;
-    }
-
-    dispatch(setLastQuoteNumber(quoteNumber));
-    if (await dispatch(retrySaves())) return quoteNumber;
-    dispatch(reportSaveFailure());
-    return null;
   };
 }
 
@@ -85,13 +44,7 @@ function storeQuoteDocument(
 
 /** Resolves to true once `snapshot` is stored, and only then may its job reference it. */
 export function storeSnapshot(snapshot: QuoteSnapshot): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { repository }) => {
-    const message = checkQuotedTables(getState());
-    if (message) {
-      dispatch(showToast({ message, tone: 'error' }));
-      return false;
-    }
-
+  return (dispatch, _getState, { repository }) => {
     const { jobId, id: quoteId } = snapshot;
     return dispatch(
       storeQuoteDocument({ jobId, quoteId, snapshot: { status: 'found', value: snapshot } }, () =>
@@ -110,5 +63,31 @@ export function storeSignature(signature: Signature): AppThunk<Promise<boolean>>
         repository.writeSignature(signature),
       ),
     );
+  };
+}
+
+/**
+ * Resolves to true when a kill can no longer lose the revision or its signing. Reading the job back
+ * would not show that: iOS returns a value from its cache even when the write failed.
+ */
+export function confirmQuoteStored(reference: QuoteReference): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (selectIsQuoteUnconfirmed(getState(), reference)) {
+      await dispatch(retrySaves());
+      if (selectSaveStatus(getState()) !== 'saved') return false;
+      dispatch(receiveQuoteDocuments({ ...reference, isUnconfirmed: false }));
+    }
+    return selectQuoteSummary(getState(), reference) !== undefined;
+  };
+}
+
+/** Records a revision or its signing in the job with `edit`. Resolves to true once it is stored. */
+export function recordQuote(
+  reference: QuoteReference,
+  edit: (draft: Job) => void,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    dispatch(receiveQuoteDocuments({ ...reference, isUnconfirmed: true }));
+    return dispatch(editJob(reference.jobId, edit)) && dispatch(confirmQuoteStored(reference));
   };
 }

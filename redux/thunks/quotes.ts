@@ -8,7 +8,14 @@ import { selectQuoteSummary } from '../selectors/quoteDocuments';
 import { selectLatestQuote, selectQuoteContent, selectQuoteStatus } from '../selectors/quotes';
 import type { AppThunk, ThunkContext } from '../types';
 import { editJob } from './editJob';
-import { loadQuote, reserveQuoteNumber, storeSignature, storeSnapshot } from './quoteDocuments';
+import { reserveRevision } from './quoteCounters';
+import {
+  confirmQuoteStored,
+  loadQuote,
+  recordQuote,
+  storeSignature,
+  storeSnapshot,
+} from './quoteDocuments';
 
 type IssueResult =
   | { status: 'issued'; quoteId: string }
@@ -25,31 +32,30 @@ function markQuoted(job: Job): void {
   if (job.status === 'draft') job.status = 'quoted';
 }
 
-/** Writes the counter, then the snapshot, then the job, so a kill can only skip a number. */
+/** Writes the counter, the snapshot, then the job, so a kill can only skip a number or revision. */
 function addRevision(job: Job): AppThunk<Promise<IssueResult>> {
   return async (dispatch, getState, { clock, createId, locale }) => {
     const content = selectQuoteContent(getState(), job.id);
-    const number = job.quotes.at(-1)?.number ?? (await dispatch(reserveQuoteNumber()));
-    if (!content || number === null) return FAILED;
+    const identity = await dispatch(reserveRevision(job));
+    if (!content || !identity) return FAILED;
 
     const { snapshot, summary } = createRevision({
       id: createId(),
       jobId: job.id,
-      number,
+      ...identity,
       languageTag: locale.languageTag,
       content,
-      previousQuotes: job.quotes,
       now: clock.getNow(),
     });
     if (!(await dispatch(storeSnapshot(snapshot)))) return FAILED;
 
-    const isRecorded = dispatch(
-      editJob(job.id, (draft) => {
+    const isStored = await dispatch(
+      recordQuote({ jobId: job.id, quoteId: summary.id }, (draft) => {
         draft.quotes.push(summary);
         markQuoted(draft);
       }),
     );
-    return isRecorded ? { status: 'issued', quoteId: summary.id } : FAILED;
+    return isStored ? { status: 'issued', quoteId: summary.id } : FAILED;
   };
 }
 
@@ -65,7 +71,8 @@ function reuseOrAddRevision(jobId: string): AppThunk<Promise<IssueResult>> {
       return dispatch(addRevision(job));
     }
     dispatch(editJob(jobId, markQuoted));
-    return { status: 'issued', quoteId };
+    const isStored = await dispatch(confirmQuoteStored({ jobId, quoteId }));
+    return isStored ? { status: 'issued', quoteId } : FAILED;
   };
 }
 
@@ -83,14 +90,15 @@ export function issueQuote(jobId: string): AppThunk<Promise<IssueResult>> {
   };
 }
 
-/** Resolves to true once the revision is signed. An existing signature is never replaced. */
+/** Resolves to true once the revision is stored as signed. An existing signature is never replaced. */
 export function signQuote(
   { jobId, quoteId }: QuoteReference,
   drawing: SignatureDrawing,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { clock }) => {
     const quote = selectQuoteSummary(getState(), { jobId, quoteId });
-    if (!quote || quote.signedAt) return false;
+    if (!quote) return false;
+    if (quote.signedAt) return dispatch(confirmQuoteStored({ jobId, quoteId }));
 
     const now = clock.getNow();
     const signedAt = now.toISOString();
@@ -98,7 +106,7 @@ export function signQuote(
     if (!(await dispatch(storeSignature(signature)))) return false;
 
     return dispatch(
-      editJob(jobId, (draft) => {
+      recordQuote({ jobId, quoteId }, (draft) => {
         const signedQuote = draft.quotes.find(({ id }) => id === quoteId);
         if (signedQuote) signedQuote.signedAt = signedAt;
       }),

@@ -4,6 +4,7 @@ import { serializeBundle, serializeFile } from '@/domain/backup/serializeFile';
 import { FILE_FORMAT, type FileHeader } from '@/types/backup';
 import type { Job } from '@/types/job';
 import { SCHEMA_VERSION } from '@/types/primitives';
+import { printedSettingsSchema } from '@/types/settings';
 
 import { selectBoxSizes, selectRateCard, selectSettings } from '../selectors/tables';
 import { showToast } from '../slices/toast';
@@ -17,13 +18,12 @@ function showError(message: string): ReturnType<typeof showToast> {
 }
 
 function buildJobHeader(state: RootState, job: Job, now: Date): FileHeader {
-  const { currency, unitSystem } = selectSettings(state);
   return {
     format: FILE_FORMAT,
     schemaVersion: SCHEMA_VERSION,
     kind: 'job',
     exportedAt: now.toISOString(),
-    settings: { currency, unitSystem },
+    settings: printedSettingsSchema.parse(selectSettings(state)),
     rateCards: [{ ...selectRateCard(state, job.rateCardId), isDefault: true }],
     boxSizes: selectBoxSizes(state),
   };
@@ -36,7 +36,7 @@ function shareText(fileName: string, chunks: string[]): AppThunk<Promise<boolean
   };
 }
 
-/** Shares one job with its quotes, signatures, rate card and box volumes. Failures show a toast. */
+/** Shares one job with its quotes, and all that they are made from. Failures show a toast. */
 export function shareJobFile(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const result = await dispatch(readJobBundle(jobId));

@@ -5,7 +5,12 @@ import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Notice } from '@/components/common/Notice';
-import { DEFAULT_CHOICES, getTableOutcomes, mergeTables } from '@/domain/backup/mergeTables';
+import {
+  DEFAULT_CHOICES,
+  getLastQuoteNumber,
+  getTableOutcomes,
+  mergeTables,
+} from '@/domain/backup/mergeTables';
 import { PROBLEMS } from '@/domain/backup/problems';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
@@ -45,6 +50,7 @@ export function RestorePreview({
   const nextCurrency = mergeTables(phone, plan, choices).settings.currency;
   const isUpToDate =
     countJobs(plan, 'leave') === plan.jobs.length &&
+    getLastQuoteNumber(plan.file) < phone.settings.nextQuoteNumber &&
     Object.values(outcomes).every((outcome) => outcome === 'leave');
 
   const resolveConflict = useCallback((jobId: string, resolution: ConflictResolution) => {

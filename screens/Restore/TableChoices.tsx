@@ -43,8 +43,7 @@ const TABLE_TEXTS: Record<BackupFile['kind'], typeof BACKUP_TEXTS> = {
   job: {
     ...BACKUP_TEXTS,
     settings: {
-      icon: 'cash-multiple',
-      title: 'Currency and units',
+      ...BACKUP_TEXTS.settings,
       restore: 'Set to match the file',
       choice: 'The file has other values. Your choice applies to every job.',
     },

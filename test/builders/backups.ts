@@ -9,7 +9,7 @@ import {
 } from '@/types/backup';
 import type { Job } from '@/types/job';
 import { SCHEMA_VERSION } from '@/types/primitives';
-import type { Settings } from '@/types/settings';
+import { printedSettingsSchema, type Settings } from '@/types/settings';
 
 import { buildRateCard, buildSettings, TEST_NOW } from '.';
 import { buildIssuedQuote, buildJobOfVolume, SIGNATURE_DRAWING } from './quotes';
@@ -57,7 +57,8 @@ export function buildBackupFile(
 export function buildJobFile(bundle: JobBundle, currency = 'EUR'): BackupFile {
   const { format, schemaVersion, exportedAt, rateCards, boxSizes } = buildBackupFile();
   const header = { format, schemaVersion, exportedAt, rateCards, boxSizes };
-  return { ...header, kind: 'job', settings: { currency, unitSystem: 'metric' }, jobs: [bundle] };
+  const settings = printedSettingsSchema.parse(buildSettings({ currency }));
+  return { ...header, kind: 'job', settings, jobs: [bundle] };
 }
 
 export function toFileText({ jobs, ...header }: BackupFile) {

@@ -60,8 +60,8 @@ export function buildIssuedQuote(
     id: `quote-${job.id}`,
     jobId: job.id,
     number: 7,
+    revision: 1,
     languageTag: 'en-IE',
-    previousQuotes: [],
     now: new Date(TEST_NOW),
     content: buildQuoteContent({
       job,

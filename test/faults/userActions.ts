@@ -100,7 +100,11 @@ export const USER_ACTIONS = {
     return deletion && dispatch(undoDeletion(deletion));
   },
 
-  issueQuote: actOnJob(({ id }) => issueQuote(id)),
+  issueQuote: (choice, model) =>
+    actOnJob(({ id: jobId }) => async (dispatch) => {
+      const result = await dispatch(issueQuote(jobId));
+      if (result.status === 'issued') model.assertQuoteStored({ jobId, quoteId: result.quoteId });
+    })(choice, model),
   signQuote: actOnJob(({ id: jobId, quotes }, choice) => {
     const quote = pickElement(quotes, choice);
     return quote && signQuote({ jobId, quoteId: quote.id }, DRAWING);

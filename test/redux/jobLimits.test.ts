@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { createLaunchId } from '@/domain/backup/versionVectors';
 import { getChecklistRows } from '@/domain/inventory/checklistRows';
 import { measureJobBytes } from '@/domain/job/checkJobLimits';
 import { selectJob, selectJobCount, selectJobSummary } from '@/redux/selectors/jobs';
@@ -6,11 +9,13 @@ import { selectToast } from '@/redux/slices/toast';
 import { editJob } from '@/redux/thunks/editJob';
 import { addJob } from '@/redux/thunks/jobs';
 import { issueQuote } from '@/redux/thunks/quotes';
-import { buildItem, buildJob, buildRoom, TEST_NOW } from '@/test/builders';
+import { retrySaves } from '@/redux/thunks/saves';
+import { buildItem, buildJob, buildRoom, buildSettings, TEST_NOW } from '@/test/builders';
 import { buildJobAtEveryLimit } from '@/test/builders/largeJobs';
+import { buildIssuedQuote } from '@/test/builders/quotes';
 import { launchStore } from '@/test/support/launchStore';
 import type { Job } from '@/types/job';
-import { JOB_LIMITS } from '@/types/limits';
+import { JOB_LIMITS, MAX_LENGTHS, RANGES, SETTINGS_LIMITS } from '@/types/limits';
 
 const job = buildJobAtEveryLimit();
 
@@ -79,6 +84,48 @@ it('quotes a job at every limit, and saves a tick for each of its units', async 
   const reference = { jobId: job.id, quoteId: summary.latestQuote!.id };
   expect(summary.loadedCount).toBe(JOB_LIMITS.pieceCount);
   expect(selectSnapshotLoadStatus(state, reference)).toBe('ready');
+});
+
+describe('a job at every limit with the most revisions', () => {
+  const [firstQuote] = buildIssuedQuote(buildJob()).job.quotes;
+  const quotes = Array.from({ length: JOB_LIMITS.revisionCount }, (_, index) => ({
+    ...firstQuote!,
+    id: randomUUID(),
+    number: RANGES.quoteNumber.max,
+    revision: index + 1,
+    total: 123_456_789.12,
+    signedAt: TEST_NOW,
+  }));
+
+  it('refuses another revision', async () => {
+    const { store } = await launchStore({ jobs: [{ ...job, quotes }] });
+
+    expect(await store.dispatch(issueQuote(job.id))).toEqual({ status: 'failed' });
+    expect(selectToast(store.getState())?.message).toMatch(/^A job can have up to 100 quote rev/);
+  });
+
+  it('saves a tick for each unit after it was edited in 1,000 launches', async () => {
+    const launchIds = Array.from({ length: 1000 }, () => createLaunchId(randomUUID()));
+    const versionVector = Object.fromEntries(launchIds.map((launchId) => [launchId, 9999]));
+    const { store } = await launchStore({ jobs: [{ ...job, quotes, versionVector }] });
+
+    store.dispatch(editJob(job.id, tickEveryUnit));
+
+    expect(await store.dispatch(retrySaves())).toBe(true);
+  });
+});
+
+it('quotes a job at every limit with the largest settings', async () => {
+  // JSON escapes a control character to 6 bytes.
+  const name = '\u0001'.repeat(MAX_LENGTHS.name);
+  const notes = '\u0001'.repeat(MAX_LENGTHS.notes);
+  const customPieces = Array.from({ length: SETTINGS_LIMITS.customPieceCount }, () =>
+    buildItem({ id: randomUUID(), name }),
+  );
+  const settings = buildSettings({ terms: notes, footerNote: notes, customPieces });
+  const { store } = await launchStore({ jobs: [job], settings });
+
+  expect(await store.dispatch(issueQuote(job.id))).toMatchObject({ status: 'issued' });
 });
 
 describe('a stored job that exceeds the limits', () => {

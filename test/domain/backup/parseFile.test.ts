@@ -111,7 +111,10 @@ describe('a refused file', () => {
       'is past a limit. A job can have up to 100 rooms',
       { job: { ...job, rooms: buildNumberedRooms(101, 0) } },
     ],
-    ['has a part larger than 1 MB', { signatures: [{ ...SIGNATURE, path: 'M'.repeat(1e6) }] }],
+    [
+      'has a part larger than 1.04 MB',
+      { signatures: [{ ...SIGNATURE, path: 'M'.repeat(1.04e6) }] },
+    ],
     ['lists the same entry', { job: { ...job, rooms: [buildRoom({ items: [item, item] })] } }],
     ['lists the same entry', { snapshots: [SNAPSHOT, SNAPSHOT] }],
     ['has a quote that does not belong', { snapshots: [{ ...SNAPSHOT, jobId: 'other' }] }],

@@ -55,6 +55,7 @@ const TABLES: Tables = {
   boxSizes: DEFAULT_BOX_SIZES,
   entitlement: LIFETIME_ENTITLEMENT,
   lastQuoteNumber: 7,
+  lastRevisions: { 7: 2 },
 };
 const MISSING = { status: 'missing' };
 

@@ -8,12 +8,8 @@ import { updateSettings } from '@/redux/slices/tables';
 import { selectToast } from '@/redux/slices/toast';
 import { editJob } from '@/redux/thunks/editJob';
 import { deleteJob } from '@/redux/thunks/jobs';
-import {
-  loadQuote,
-  reserveQuoteNumber,
-  storeSignature,
-  storeSnapshot,
-} from '@/redux/thunks/quoteDocuments';
+import { reserveQuoteNumber } from '@/redux/thunks/quoteCounters';
+import { loadQuote, storeSignature, storeSnapshot } from '@/redux/thunks/quoteDocuments';
 import { buildJob, buildSettings, TEST_NOW } from '@/test/builders';
 import { buildSignature, buildSnapshot } from '@/test/builders/quoteDocuments';
 import { launchStore } from '@/test/support/launchStore';

@@ -159,7 +159,7 @@ describe('issueQuote', () => {
   it('does not repeat a number whose job was never stored', async () => {
     const { store, repository, restartStore } = await launchWithJob();
     const writeJob = jest.spyOn(repository, 'writeJob').mockRejectedValue(new Error('Killed'));
-    await issueRevision(store);
+    await store.dispatch(issueQuote(JOB_ID));
     const nextStore = await restartStore(OTHER_JOB_ID);
     writeJob.mockRestore();
 

@@ -3,6 +3,7 @@ import { getTableOutcomes } from '@/domain/backup/mergeTables';
 import { PROBLEMS } from '@/domain/backup/problems';
 import { selectPhoneTables } from '@/redux/selectors/restore';
 import { selectJobCount } from '@/redux/selectors/jobs';
+import { selectQuoteStatus } from '@/redux/selectors/quotes';
 import {
   selectBoxSizes,
   selectDefaultRateCard,
@@ -10,6 +11,7 @@ import {
   selectRateCards,
   selectSettings,
 } from '@/redux/selectors/tables';
+import { issueQuote } from '@/redux/thunks/quotes';
 
 import { buildRateCard, buildSettings } from '../../builders';
 import {
@@ -118,6 +120,39 @@ describe('settings and box volumes', () => {
     const phone = await launchPhone({}, new FakeStorage(new Map([['settings', '{']])));
 
     expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(PROBLEMS.unreadableTables);
+  });
+});
+
+describe('a shared job', () => {
+  async function shareQuotedJob() {
+    const settings = buildSettings({
+      companyName: 'Harbour',
+      unitSystem: 'imperial',
+      terms: 'Cash',
+    });
+    const office = await launchPhone({ ...OWN_DATA, settings });
+    await office.readJob(OWN_JOB.id);
+    await office.dispatch(issueQuote(OWN_JOB.id));
+    return office.shareJob(OWN_JOB.id);
+  }
+
+  it('has a current quote on a fresh phone', async () => {
+    const crew = await launchPhone();
+    await crew.restoreFile(await shareQuotedJob());
+    await crew.readJob(OWN_JOB.id);
+
+    expect(selectQuoteStatus(crew.getState(), OWN_JOB.id, crew.clock.now)).toBe('current');
+  });
+
+  it('changes no setting or box volume of a phone with its own rates', async () => {
+    const phone = await launchPhone({ rateCards: [buildRateCard()] });
+    const { settings, boxSizes } = phone.getState().tables;
+    await phone.restoreFile(await shareQuotedJob());
+
+    expect(phone.getState().tables).toMatchObject({
+      settings: { ...settings, nextQuoteNumber: 2 },
+      boxSizes,
+    });
   });
 });
 

@@ -7,7 +7,7 @@ import {
 import { selectRateCard, selectSettings } from '@/redux/selectors/tables';
 import { setBoxSizes, setEntitlement, setRateCards, updateSettings } from '@/redux/slices/tables';
 import { selectToast } from '@/redux/slices/toast';
-import { reserveQuoteNumber } from '@/redux/thunks/quoteDocuments';
+import { reserveQuoteNumber } from '@/redux/thunks/quoteCounters';
 import { issueQuote } from '@/redux/thunks/quotes';
 import { retrySaves } from '@/redux/thunks/saves';
 import { replaceUnreadableTables } from '@/redux/thunks/tables';
