@@ -1,5 +1,6 @@
 import { countBoxes } from '@/domain/inventory/boxes';
 import { estimateBoxes } from '@/domain/inventory/estimateBoxes';
+import type { Formatter } from '@/utils/createFormatter';
 import { formatCount } from '@/utils/formatCount';
 
 import type { Finding } from './reviewJob';
@@ -10,8 +11,19 @@ interface FindingText {
   fixLabel: string;
 }
 
-export function describeFinding(finding: Finding): FindingText {
+const MISSING_CHARGE_TITLES = {
+  piano: 'No charge for the piano',
+  weekend: 'No charge for a weekend move',
+};
+
+export function describeFinding(finding: Finding, { formatRate }: Formatter): FindingText {
   switch (finding.kind) {
+    case 'missingCharge':
+      return {
+        title: MISSING_CHARGE_TITLES[finding.cause],
+        message: `Your saved charge for it is ${formatRate(finding.charge.unitPrice)}.`,
+        fixLabel: 'Add charge',
+      };
     case 'noItems':
       return {
         title: `${finding.room.name} has no items`,

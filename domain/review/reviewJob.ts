@@ -4,12 +4,16 @@ import type { RateCard } from '@/types/price';
 import type { Room, RoomType } from '@/types/room';
 import type { Settings } from '@/types/settings';
 
+import { findMissingCharges, type MissingCharge } from './findMissingCharges';
+
 type RoomFindingKind = 'noItems' | 'noBoxes' | 'uncheckedItems' | 'partialScan';
 type JobFindingKind = 'noOuterRooms' | 'noDistance' | 'exampleRates' | 'noCompanyName';
 
 /** Something that looks incomplete before a quote. `id` is what a dismissal stores. */
 export type Finding =
-  { id: string; kind: RoomFindingKind; room: Room } | { id: string; kind: JobFindingKind };
+  | { id: string; kind: RoomFindingKind; room: Room }
+  | ({ id: string; kind: 'missingCharge' } & MissingCharge)
+  | { id: string; kind: JobFindingKind };
 
 const OUTER_ROOM_TYPES: RoomType[] = ['loft', 'garage', 'garden'];
 
@@ -36,8 +40,13 @@ export function reviewJob(job: Job, rateCard: RateCard, settings: Settings): Fin
     ['noCompanyName', settings.companyName.trim() === ''],
   ];
   const jobFindings = checks.filter(([, applies]) => applies).map(([kind]) => ({ id: kind, kind }));
+  const chargeFindings = findMissingCharges(job, settings.savedCharges).map((missing): Finding => ({
+    id: `missingCharge-${missing.cause}`,
+    kind: 'missingCharge',
+    ...missing,
+  }));
 
-  return [...job.rooms.flatMap(reviewRoom), ...jobFindings].filter(
+  return [...chargeFindings, ...job.rooms.flatMap(reviewRoom), ...jobFindings].filter(
     ({ id }) => !job.dismissedFindingIds.includes(id),
   );
 }

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { TextButton } from '@/components/common/TextButton';
+import { useFormatter } from '@/components/format/useFormatter';
 import { describeFinding } from '@/domain/review/describeFinding';
 import { reviewJob, type Finding } from '@/domain/review/reviewJob';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectJobRateCard } from '@/redux/selectors/price';
 import { selectSettings } from '@/redux/selectors/tables';
+import { addCharge } from '@/redux/thunks/charges';
 import { dismissFinding } from '@/redux/thunks/jobDetails';
 import { addBoxEstimate } from '@/redux/thunks/rooms';
 import type { Job } from '@/types/job';
@@ -25,6 +27,7 @@ export function ReviewCard({ job, onAddRoom }: ReviewCardProps): ReactNode {
   const { id: jobId } = job;
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
+  const formatter = useFormatter();
   const rateCard = useAppSelector((state) => selectJobRateCard(state, jobId));
   const settings = useAppSelector(selectSettings);
   const [requestedIndex, setRequestedIndex] = useState(0);
@@ -36,6 +39,8 @@ export function ReviewCard({ job, onAddRoom }: ReviewCardProps): ReactNode {
 
   function fixFinding(target: Finding): unknown {
     switch (target.kind) {
+      case 'missingCharge':
+        return dispatch(addCharge(jobId, target.charge));
       case 'noBoxes':
         return dispatch(addBoxEstimate({ jobId, roomId: target.room.id }));
       case 'noItems':
@@ -54,7 +59,7 @@ export function ReviewCard({ job, onAddRoom }: ReviewCardProps): ReactNode {
     }
   }
 
-  const { title, message, fixLabel } = describeFinding(finding);
+  const { title, message, fixLabel } = describeFinding(finding, formatter);
 
   return (
     <Notice

@@ -2,6 +2,9 @@ import { reviewJob } from '@/domain/review/reviewJob';
 
 import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '../../builders';
 
+const PIANO = buildItem({ catalogueId: 'grand-piano' });
+const SATURDAY = '2027-02-06';
+
 /** Reviews a complete job with the given changes. */
 function listFindings({ room = {}, job = {}, rateCard = {}, settings = {} }) {
   const rooms = [buildRoom({ type: 'garage', boxesMedium: 5, items: [buildItem()], ...room })];
@@ -18,6 +21,8 @@ describe('reviewJob', () => {
   });
 
   it.each([
+    ['missingCharge', { room: { items: [PIANO] } }],
+    ['missingCharge', { job: { moveDate: SATURDAY } }],
     ['noItems', { room: { items: [] } }],
     ['noBoxes', { room: { boxesMedium: 0 } }],
     ['uncheckedItems', { room: { items: [buildItem({ needsCheck: true })] } }],
@@ -28,6 +33,24 @@ describe('reviewJob', () => {
     ['noCompanyName', { settings: { companyName: '' } }],
   ])('finds %s', (kind, changes) => {
     expect(listFindings(changes)).toEqual([kind]);
+  });
+
+  it.each([
+    ['a piano that is not moving', { room: { items: [{ ...PIANO, included: false }] } }],
+    ['a Friday', { job: { moveDate: '2027-02-05' } }],
+    [
+      'a charge that the owner has deleted',
+      { job: { moveDate: SATURDAY }, settings: { savedCharges: [] } },
+    ],
+    [
+      'a piano charged under a longer label',
+      {
+        room: { items: [PIANO] },
+        job: { extraCharges: [{ id: 'a', label: 'Grand piano', qty: 1, unitPrice: 500 }] },
+      },
+    ],
+  ])('finds no missing charge for %s', (_title, changes) => {
+    expect(listFindings(changes)).toEqual([]);
   });
 
   it('leaves out a dismissed finding', () => {
