@@ -25,7 +25,8 @@ export function useQuoteAction(job: Job): QuoteAction {
   const { clock } = useServices();
   const status = useAppSelector((state) => selectQuoteStatus(state, jobId, clock.getNow()));
   const [isConfirming, setIsConfirming] = useState(false);
-  const isAgreed = job.status === 'accepted' || job.status === 'done';
+  const isSigned = Boolean(job.quotes.at(-1)?.signedAt);
+  const isAgreed = isSigned || job.status === 'accepted' || job.status === 'done';
 
   const [issueAndOpen, isIssuing] = useExclusiveAction(async () => {
     setIsConfirming(false);
@@ -43,8 +44,11 @@ export function useQuoteAction(job: Job): QuoteAction {
     else issueAndOpen();
   }
 
+  const reason = isSigned
+    ? 'The customer has signed this quote'
+    : `This job is marked ${job.status}`;
   const confirmation = {
-    message: `This job is marked ${job.status}. The update is a new, unsigned revision. The earlier one stays viewable and the status stays as it is.`,
+    message: `${reason}. The update is a new, unsigned revision. The earlier one stays viewable and the status stays as it is.`,
     onConfirm: issueAndOpen,
     onCancel: () => setIsConfirming(false),
   };

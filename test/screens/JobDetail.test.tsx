@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import type { Job } from '@/types/job';
 
-import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '../builders';
+import {
+  buildItem,
+  buildJob,
+  buildRateCard,
+  buildRoom,
+  buildSettings,
+  TEST_NOW,
+} from '../builders';
 import { buildIssuedQuote } from '../builders/quotes';
 import { readStoredJobs } from '../support/readStoredJobs';
 import { openJob, press, renderApp, typeText } from '../support/renderApp';
@@ -115,6 +122,14 @@ describe('review card', () => {
     expect(screen.getByLabelText('Pieces 32')).toBeOnTheScreen();
   });
 
+  it('adds the saved charge for a weekend move in one tap', async () => {
+    await openDetail({ moveDate: '2027-02-06' });
+
+    await press('Add charge');
+
+    expect(screen.getByLabelText('Weekend, 1 × €150.00, €150.00')).toBeOnTheScreen();
+  });
+
   it('shows the next finding after a dismissal', async () => {
     await openDetail();
 
@@ -158,10 +173,10 @@ describe('charges and discount', () => {
 });
 
 describe('outdated quote', () => {
-  async function openAfterRateRise(status: Job['status']) {
+  async function openAfterRateRise(status: Job['status'], signedAt: string | null = null) {
     const { job, snapshot } = buildIssuedQuote(buildJob({ rooms: ROOMS }));
     const app = await renderApp({
-      jobs: [{ ...job, status }],
+      jobs: [{ ...job, status, quotes: job.quotes.map((quote) => ({ ...quote, signedAt })) }],
       snapshots: [snapshot],
       settings: buildSettings({ nextQuoteNumber: snapshot.number + 1 }),
       rateCards: [buildRateCard({ pricePerM3: 50 })],
@@ -183,6 +198,14 @@ describe('outdated quote', () => {
 
     expect(screen.getByText('Update the quote?')).toBeOnTheScreen();
     expect(app.repository.snapshots.size).toBe(1);
+  });
+
+  it('asks before it updates a signed quote that was not marked accepted', async () => {
+    await openAfterRateRise('quoted', TEST_NOW);
+
+    await press('Quote');
+
+    expect(screen.getByText(/^The customer has signed this quote/)).toBeOnTheScreen();
   });
 
   it('adds a revision and leaves an accepted status alone', async () => {
