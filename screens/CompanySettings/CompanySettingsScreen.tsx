@@ -68,7 +68,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
           />
           <TextField
             label="Tax or registration number"
-            hint="Printed as typed, such as VAT 123 4567 89"
+            hint="Printed after “Tax or registration no.”"
             value={settings.companyTaxNumber}
             maxLength={MAX_LENGTHS.name}
             autoCapitalize="characters"
