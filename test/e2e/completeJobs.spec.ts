@@ -1,0 +1,254 @@
+import { expect, type Page } from '@playwright/test';
+
+import { buildRateCard, buildSettings } from '../builders';
+import { getText, openApp, tap, test } from './support/preview';
+import { printSharedDocument } from './support/sharedDocument';
+import {
+  addCustomItem,
+  addRoom,
+  createJob,
+  fillFields,
+  fillForm,
+  signQuote,
+  startManualRoom,
+} from './support/steps';
+
+const SATURDAY = '2027-02-06';
+
+test.describe.configure({ timeout: 300_000 });
+
+/** Opens an app whose owner has already entered the company and the rates. */
+async function openConfiguredApp(page: Page) {
+  await openApp(page, {
+    settings: buildSettings({ companyName: 'Harbour Removals', taxName: 'VAT' }),
+    rateCards: [buildRateCard({ pricePerM3: 42, perKm: 1.8, minimumCharge: 280, taxPct: 20 })],
+  });
+}
+
+/** Returns each line of `text` with single spaces between its columns. */
+function splitLines(text: string) {
+  return text.split('\n').map((line) => line.trim().replace(/\s+/g, ' '));
+}
+
+function expectLines(text: string, expectedLines: string[]) {
+  expect(splitLines(text).filter((line) => expectedLines.includes(line))).toEqual(expectedLines);
+}
+
+test('a 3-bed house with a piano and a discount', async ({ page }) => {
+  await test.step('set up the business', async () => {
+    await openApp(page);
+    await fillForm(page, /^Set your rates/, {
+      'Price per m³': '42',
+      'Price per km': '1,80',
+      'Stair carry per m³': '2.5',
+      'Packing per m³': '14',
+    });
+    await tap(page, 'Settings');
+    await fillForm(page, /^Company/, {
+      'Company name': 'Harbour Removals',
+      Address: '8 Example Wharf, Sampleton',
+      Phone: '01632 960123',
+      'E-mail': 'office@example.com',
+      'Tax or registration number': 'GB 000 0000 00',
+    });
+    await tap(page, /^Quotes/);
+    await fillFields(page, { 'Tax name': 'VAT', Deposit: '25', Terms: 'Balance due on delivery.' });
+    for (const name of ['Done', 'Back']) await tap(page, name);
+  });
+
+  await test.step('walk the house', async () => {
+    await createJob(
+      page,
+      {
+        'Customer name': 'Okafor family',
+        Phone: '07700 900456',
+        Distance: '62',
+        'Moving from address': '31 Example Terrace, Sampleton',
+        'Moving to address': '9 Specimen Gardens, Testbury',
+        'Moving to floor': '1',
+        'Notes for the customer': 'Please defrost the freezer.',
+        'Notes for the crew': 'The dog bites.',
+      },
+      { moveDate: '2027-02-03', switchNames: ['Packing service'] },
+    );
+    // With their boxes the rooms hold 6.716, 3.743, 2.230, 6.277, 4.306, 3.089 and 3.003 m³.
+    await addRoom(page, 'Living room', {
+      'Upright piano': 1,
+      '3-seat sofa': 1,
+      Armchair: 2,
+      'Large TV': 1,
+      'Large bookcase': 1,
+    });
+    await tap(page, /^Living room/);
+    await tap(page, /^Upright piano/);
+    await tap(page, 'Heavy', 'checkbox');
+    await fillFields(page, { Note: 'Keep upright.' });
+    for (const name of ['Done', 'Back']) await tap(page, name);
+    await addRoom(page, 'Dining room', { '6-seat table': 1, 'Dining chair': 6, Sideboard: 1 });
+    await addRoom(page, 'Kitchen', { 'Fridge freezer': 1, 'Washing machine': 1 });
+    await addRoom(page, 'Bedroom', {
+      'King bed': 1,
+      '3-door wardrobe': 1,
+      'Bedside table': 2,
+      'Large drawers': 1,
+    });
+    await addRoom(page, 'Bedroom', { 'Double bed': 1, '2-door wardrobe': 1 });
+    await addRoom(page, 'Bedroom', { 'Single bed': 1, Desk: 1, 'Small drawers': 1 });
+    await addRoom(page, 'Garage', { Bicycle: 3, 'Lawn mower': 1 });
+    await tap(page, /^Charges and discount/);
+    await tap(page, /^Piano/);
+    await fillFields(page, { Discount: '5' });
+    await tap(page, 'Done · €2,486.90');
+  });
+
+  await test.step('the quote has every line and no crew note', async () => {
+    await tap(page, 'Quote');
+    const quote = await printSharedDocument(page);
+
+    expectLines(quote, [
+      'Moving 29.4 m³ × €42.00 €1,234.80',
+      'Distance 62 km × €1.80 €111.60',
+      'Stair carry 29.4 m³ × €2.50 × 1 floor €73.50',
+      'Packing 29.4 m³ × €14.00 €411.60',
+      'Piano 1 × €350.00 €350.00',
+      'Discount 5% -€109.08',
+      'Subtotal €2,072.42',
+      'VAT 20% €414.48',
+      'Total €2,486.90',
+      'Deposit 25% of the total €621.73',
+      'Please defrost the freezer.',
+      'Balance due on delivery.',
+      'Keep upright.',
+    ]);
+    expect(quote).not.toContain('The dog bites.');
+  });
+
+  await test.step('the crew sheet has the notes and no price', async () => {
+    for (const name of ['Back', 'Checklist', 'More', /^Crew sheet/]) await tap(page, name);
+    const crewSheet = await printSharedDocument(page);
+
+    expectLines(crewSheet, ['7.5 t truck, 2 loads', 'The dog bites.', 'Heavy', 'Keep upright.']);
+    expect(crewSheet).not.toContain('€');
+  });
+});
+
+test('a studio under the minimum charge', async ({ page }) => {
+  await openConfiguredApp(page);
+  await createJob(page, { 'Customer name': 'Tom Reilly', Distance: '4,5' });
+  // 1.71 + 0.704 + 0.143 + 1.01 m³ of boxes = 3.567 m³.
+  await addRoom(page, 'Bedroom', { 'Sofa bed': 1, Desk: 1, 'Small TV': 1 });
+
+  await tap(page, 'Quote');
+
+  expectLines(await printSharedDocument(page), [
+    'Moving 3.6 m³ × €42.00 €151.20',
+    'Distance 4.5 km × €1.80 €8.10',
+    'Minimum charge adjustment €120.70',
+    'Subtotal €280.00',
+    'VAT 20% €56.00',
+    'Total €336.00',
+  ]);
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US', timezoneId: 'America/Chicago' });
+
+  test('a 20-desk office on a Saturday in imperial units', async ({ page }) => {
+    await openApp(page);
+    for (const name of ['Settings', /^Units/]) await tap(page, name);
+    await tap(page, /^Imperial/, 'radio');
+    await tap(page, /^Currency/);
+    await page.getByRole('searchbox', { name: 'Search currencies' }).fill('USD');
+    await tap(page, /^US Dollar/, 'radio');
+    await fillForm(page, /^Tax/, { 'Tax rate': '8.25', 'Tax name': 'Sales tax' });
+    await tap(page, 'Back');
+    await fillForm(page, /^Set your rates/, {
+      'Price per cu ft': '4.50',
+      'Price per mi': '3',
+      'Stair carry per cu ft': '0.15',
+    });
+    await createJob(
+      page,
+      {
+        'Customer name': 'Brightside Design',
+        Distance: '12',
+        'Moving from floor': '9',
+        'Moving to floor': '2',
+      },
+      { moveDate: SATURDAY, switchNames: ['Moving from lift'] },
+    );
+    // 20 × 31.25 + 20 × 12 + 8 × 4 + 103 = 1,000 cu ft.
+    await startManualRoom(page, 'Office');
+    await addCustomItem(page, 'Desk', [60, 30, 30], 20);
+    await addCustomItem(page, 'Task chair', [24, 24, 36], 20);
+    await addCustomItem(page, 'Plan chest', [48, 12, 12], 8);
+    await addCustomItem(page, 'Boardroom table', [103, 48, 36], 1);
+    await tap(page, 'Close');
+    await getText(page, 'No charge for a weekend move').waitFor();
+    await tap(page, 'Add charge');
+    await expect(getText(page, /^Sat 6 Feb · 12 mi/)).toBeVisible();
+    await expect(page.getByRole('button', { name: /^26 ft truck.* lb$/ })).toBeVisible();
+
+    await tap(page, 'Quote');
+    const quote = await printSharedDocument(page, 'letter');
+
+    expectLines(quote, [
+      'Moving 1,000 cu ft × $4.50 $4,500.00',
+      'Distance 12 mi × $3.00 $36.00',
+      'Stair carry 1,000 cu ft × $0.15 × 2 floors $300.00',
+      'Weekend 1 × $150.00 $150.00',
+      'Subtotal $4,986.00',
+      'Sales tax 8.25% $411.35',
+      'Total $5,397.35',
+      'Desk 60 × 30 × 30 in 20 625 cu ft',
+      'Plan chest 48 × 12 × 12 in 8 32 cu ft',
+    ]);
+    expect(quote).not.toMatch(/\b(cm|km|kg)\b|m[²³]/);
+  });
+});
+
+test('12 m³ for storage', async ({ page }) => {
+  await openConfiguredApp(page);
+  await createJob(page, { 'Customer name': 'Priya Nair' });
+  await startManualRoom(page, 'Other');
+  await addCustomItem(page, 'Pallet of archives', [120, 100, 150], 5);
+  await addCustomItem(page, 'Exhibition stand', [200, 100, 150], 1);
+  await tap(page, 'Close');
+
+  await tap(page, /^Storage unit/);
+  const inventory = await printSharedDocument(page);
+
+  // 12 m³ at 2.44 m is 53 sq ft, or 76 sq ft with an aisle: the units of 75 and 100 sq ft.
+  expectLines(inventory, ['12.0 m³ 6 7 m² 9.3 m²', 'Total volume 12.0 m³']);
+  expect(inventory).not.toContain('€');
+});
+
+test('a signed quote is revised after the rates rise', async ({ page }) => {
+  await openConfiguredApp(page);
+  await createJob(page, { 'Customer name': 'Lena Hartmann', Distance: '100' });
+  await addRoom(page, 'Bedroom', { 'Double bed': 1, '2-door wardrobe': 1 });
+  await tap(page, 'Quote');
+  await signQuote(page);
+  const signedQuote = await printSharedDocument(page);
+  // (4.3 × 42 + 100 × 1.80) × 1.2, and then (4.3 × 50 + 100 × 1.80) × 1.2.
+  expectLines(signedQuote, ['Moving 4.3 m³ × €42.00 €180.60', 'Total €432.72']);
+
+  for (const name of ['Back', 'Back', 'Settings', /^Rate cards/]) await tap(page, name);
+  await fillForm(page, /^Standard/, { 'Price per m³': '50' });
+  await page.reload();
+  await tap(page, /^Lena Hartmann, Accepted, 4\.3 m³, €432\.72/);
+  await expect(getText(page, 'Quoted €432.72 · now €474.00')).toBeVisible();
+  await tap(page, 'Update quote');
+  await getText(page, 'Update the quote?').waitFor();
+  await tap(page, 'Update quote');
+
+  const signature = page.frameLocator('iframe').getByRole('img', { name: 'Signature' });
+  const revisedQuote = await printSharedDocument(page);
+  expect(revisedQuote).toContain('Quote 0001-r2');
+  expectLines(revisedQuote, ['Moving 4.3 m³ × €50.00 €215.00', 'Total €474.00']);
+  await expect(signature).toBeHidden();
+
+  for (const name of ['Back', /^Quote 0001 Signed/]) await tap(page, name);
+  expect(await printSharedDocument(page)).toBe(signedQuote);
+  await expect(signature).toBeVisible();
+});
