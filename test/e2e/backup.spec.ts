@@ -1,21 +1,15 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page } from '@playwright/test';
 
 import { buildRateCard, buildSettings } from '../builders';
 import { buildSignedBundle, toStoredData } from '../builders/backups';
 import { chooseFile, openBackup, openRestore } from './support/backupFiles';
 import { getText, openApp, tap, test } from './support/preview';
-
-async function downloadText(page: Page, buttonName: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, buttonName)]);
-  return readFile(await download.path(), 'utf8');
-}
+import { downloadFile } from './support/sharedDocument';
 
 async function downloadQuote(page: Page) {
   await tap(page, /^Zoë Hartmann/);
   await tap(page, 'View quote');
-  return downloadText(page, 'Share');
+  return (await downloadFile(page, 'Share')).text;
 }
 
 test('export, wipe and restore reproduce the data and the quote', async ({ page }) => {
@@ -27,7 +21,7 @@ test('export, wipe and restore reproduce the data and the quote', async ({ page 
   const expectedHtml = await downloadQuote(page);
   await page.reload();
   await openBackup(page);
-  const backupText = await downloadText(page, 'Share backup');
+  const { text: backupText } = await downloadFile(page, 'Share backup');
 
   await openApp(page);
   await expect(getText(page, /No jobs yet/)).toBeVisible();
@@ -39,7 +33,7 @@ test('export, wipe and restore reproduce the data and the quote', async ({ page 
   expect(await downloadQuote(page)).toBe(expectedHtml);
   await page.reload();
   await openBackup(page);
-  expect(JSON.parse(await downloadText(page, 'Save backup'))).toEqual({
+  expect(JSON.parse((await downloadFile(page, 'Save backup')).text)).toEqual({
     ...JSON.parse(backupText),
     exportedAt: expect.any(String),
   });
