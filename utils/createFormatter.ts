@@ -17,6 +17,7 @@ import {
 
 /** The app's text is English, so month and day names do not follow `languageTag`. */
 const DATE_PATTERNS = {
+  full: 'EEE d MMMM yyyy',
   long: 'd MMMM yyyy',
   medium: 'd MMM yyyy',
   short: 'EEE d MMM',

@@ -24,7 +24,7 @@ export function PriceTable({ price, taxName, taxPct }: PriceTableProps): ReactNo
         <AmountRow
           key={index}
           label={line.label}
-          detail={describePriceLine(line, formatter)}
+          detail={describePriceLine(line, price.lines, formatter)}
           amount={line.amount}
         />
       ))}

@@ -10,7 +10,7 @@ export function buildMoveFacts(
   formatter: Formatter,
 ): DocumentView['facts'] {
   return [
-    { label: 'Move date', text: moveDate ? formatter.formatDate(moveDate, 'long') : '' },
+    { label: 'Move date', text: moveDate ? formatter.formatDate(moveDate, 'full') : '' },
     { label: 'Volume', text: totalVolume },
     { label: 'Distance', text: distanceKm > 0 ? formatter.formatDistance(distanceKm) : '' },
   ];

@@ -45,7 +45,7 @@ export function renderQuoteHtml(
     ],
     priceLines: price.lines.map((line) => ({
       label: line.label,
-      detail: describePriceLine(line, formatter),
+      detail: describePriceLine(line, price.lines, formatter),
       amount: formatMoney(line.amount),
     })),
     subtotal: formatMoney(price.subtotal),

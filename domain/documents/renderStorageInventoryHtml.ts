@@ -34,7 +34,8 @@ export function renderStorageInventoryHtml(input: JobDocumentInput): string {
         text:
           `The goods take about ${formatter.formatArea(solidUnit.requiredAreaM2)} packed solid, ` +
           `or ${formatter.formatArea(aisleUnit.requiredAreaM2)} with an aisle, ` +
-          `in a unit ${formatter.formatHeight(UNIT_HEIGHT_M)} high.`,
+          `in a unit ${formatter.formatHeight(UNIT_HEIGHT_M)} high. ` +
+          'Each unit above is the next standard size up.',
       },
     ],
     inventory,

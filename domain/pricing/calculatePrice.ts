@@ -17,7 +17,7 @@ export function calculatePercentage(amount: number, percent: number, currency: s
   return roundMoney(new Big(amount).times(percent).div(100), currency);
 }
 
-function sumAmounts(lines: PriceLine[]): number {
+export function sumAmounts(lines: PriceLine[]): number {
   return lines.reduce((sum, line) => sum.plus(line.amount), new Big(0)).toNumber();
 }
 
@@ -66,8 +66,12 @@ function buildRateLines(input: PriceInput): PriceLine[] {
     .filter(({ kind, amount }) => amount > 0 || kind === 'moving' || kind === 'packing');
 }
 
+/** Omits a charge that has neither a label nor a price, which the user added and did not fill in. */
 function buildExtraLines({ extraCharges, currency }: PriceInput): PriceLine[] {
-  return extraCharges.map(({ label, qty, unitPrice }) =>
+  const enteredCharges = extraCharges.filter(
+    ({ label, unitPrice }) => label.trim() !== '' || unitPrice > 0,
+  );
+  return enteredCharges.map(({ label, qty, unitPrice }) =>
     priceLine(
       {
         kind: 'extra',

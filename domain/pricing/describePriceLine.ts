@@ -3,13 +3,20 @@ import type { Formatter } from '@/utils/createFormatter';
 import { formatCount } from '@/utils/formatCount';
 import { getUnitSymbol, TOTAL_VOLUME_DECIMAL_COUNTS } from '@/utils/units';
 
+import { sumAmounts } from './calculatePrice';
+
 /**
- * Returns the calculation behind `line`, such as "20.0 m³ × €30.00", or an empty string when it has
- * none. `formatter` must have the unit system and currency that `line` was priced in.
+ * Returns the calculation behind `line`, one of `lines`, such as "20.0 m³ × €30.00". `formatter`
+ * must have the unit system and currency that `line` was priced in.
  */
-export function describePriceLine(line: PriceLine, formatter: Formatter): string {
+export function describePriceLine(
+  line: PriceLine,
+  lines: PriceLine[],
+  formatter: Formatter,
+): string {
   const { kind, quantity = 0, unitPrice = 0, floorCount = 0 } = line;
-  const { formatNumber, unitSystem } = formatter;
+  const { formatMoney, formatNumber, unitSystem } = formatter;
+  const precedingLines = lines.slice(0, lines.indexOf(line));
   const rate = formatter.formatRate(unitPrice);
   const volumeNumber = formatNumber(quantity, TOTAL_VOLUME_DECIMAL_COUNTS[unitSystem]);
   const volume = `${volumeNumber} ${getUnitSymbol('volume', unitSystem)}`;
@@ -25,8 +32,8 @@ export function describePriceLine(line: PriceLine, formatter: Formatter): string
     case 'extra':
       return `${formatNumber(quantity)} × ${rate}`;
     case 'discount':
-      return formatter.formatPercent(quantity);
+      return `${formatter.formatPercent(quantity)} of ${formatMoney(sumAmounts(precedingLines))}`;
     case 'minimum':
-      return '';
+      return `To the minimum of ${formatMoney(sumAmounts([...precedingLines, line]))}`;
   }
 }

@@ -29,7 +29,7 @@ it('check 7: a quote for 1 m³ has the minimum charge of 150 as its subtotal', a
   await openQuote();
 
   expect(readHtmlText(app.files.getLastRenderedHtml())).toContain(
-    'Minimum charge adjustment €120.00 Subtotal €150.00',
+    'Minimum charge adjustment To the minimum of €150.00 €120.00 Subtotal €150.00',
   );
 });
 

@@ -111,7 +111,7 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
       'Stair carry 29.4 m³ × €2.50 × 1 floor €73.50',
       'Packing 29.4 m³ × €14.00 €411.60',
       'Piano 1 × €350.00 €350.00',
-      'Discount 5% -€109.08',
+      'Discount 5% of €2,181.50 -€109.08',
       'Subtotal €2,072.42',
       'VAT 20% €414.48',
       'Total €2,486.90',
@@ -143,7 +143,7 @@ test('a studio under the minimum charge', async ({ page }) => {
   expectLines(await printSharedDocument(page), [
     'Moving 3.6 m³ × €42.00 €151.20',
     'Distance 4.5 km × €1.80 €8.10',
-    'Minimum charge adjustment €120.70',
+    'Minimum charge adjustment To the minimum of €280.00 €120.70',
     'Subtotal €280.00',
     'VAT 20% €56.00',
     'Total €336.00',
@@ -193,6 +193,7 @@ test.describe('in the United States', () => {
     const quote = await printSharedDocument(page, 'letter');
 
     expectLines(quote, [
+      'Sat 6 February 2027 1,000 cu ft 12 mi $5,397.35',
       'Moving 1,000 cu ft × $4.50 $4,500.00',
       'Distance 12 mi × $3.00 $36.00',
       'Stair carry 1,000 cu ft × $0.15 × 2 floors $300.00',

@@ -48,6 +48,7 @@ it('follows the locale for numbers', () => {
 });
 
 it.each([
+  ['full', 'Tue 2 March 2027'],
   ['long', '2 March 2027'],
   ['medium', '2 Mar 2027'],
   ['short', 'Tue 2 Mar'],

@@ -43,7 +43,7 @@ it.each<[Partial<Job>, string]>([
   [{ originAddress: 'Quay Road', originFloor: 2 }, 'Moving from Quay Road Floor 2, no lift'],
   [{ destAddress: 'Orchard Way' }, 'Moving to Orchard Way Ground floor'],
   [{ destFloor: -1, destLift: true }, 'Moving to Basement 1, lift'],
-  [{ moveDate: '2027-03-31' }, 'Move date 31 March 2027'],
+  [{ moveDate: '2027-03-31' }, 'Move date Wed 31 March 2027'],
   [{ distanceKm: 12.5 }, 'Distance 12.5 km'],
   [{ customerNotes: 'We arrive at 8.' }, 'Notes We arrive at 8.'],
 ])('prints the job fields %j', (job, expected) => {

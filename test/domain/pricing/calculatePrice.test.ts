@@ -16,9 +16,9 @@ function buildInput(overrides: Partial<PriceInput>): PriceInput {
 
 function describeLines(input: PriceInput) {
   const formatter = createFormatter({ ...input, languageTag: 'en-IE' });
-  return calculatePrice(input).lines.map((line) => [
+  return calculatePrice(input).lines.map((line, _index, lines) => [
     line.label,
-    describePriceLine(line, formatter),
+    describePriceLine(line, lines, formatter),
     line.amount,
   ]);
 }
@@ -43,14 +43,27 @@ it('lists each charge with its calculation', () => {
     ['Distance', '10 km × €2.00', 20],
     ['Stair carry', '20.0 m³ × €1.00 × 2 floors', 40],
     ['Packing', '20.0 m³ × €7.125', 142.5],
-    ['Minimum charge adjustment', '', 197.5],
+    ['Minimum charge adjustment', 'To the minimum of €1,000.00', 197.5],
     ['Dismantling', '1.5 × €45.00', 67.5],
-    ['Discount', '10%', -106.75],
+    ['Discount', '10% of €1,067.50', -106.75],
   ]);
 });
 
 it('omits the charges that do not apply', () => {
   expect(describeLines(buildInput({}))).toEqual([['Moving', '20.0 m³ × €30.00', 600]]);
+});
+
+it('omits an extra charge only when it has neither a label nor a price', () => {
+  const extraCharges = [
+    { label: '', qty: 1, unitPrice: 0 },
+    { label: '', qty: 1, unitPrice: 20 },
+    { label: 'Wardrobe cartons', qty: 4, unitPrice: 0 },
+  ];
+
+  expect(describeLines(buildInput({ extraCharges })).slice(1)).toEqual([
+    ['Extra charge', '1 × €20.00', 20],
+    ['Wardrobe cartons', '4 × €0.00', 0],
+  ]);
 });
 
 it('multiplies imperial lines out in whole cubic feet and in miles', () => {
