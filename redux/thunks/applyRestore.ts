@@ -8,6 +8,7 @@ import {
 } from '@/domain/backup/mergeTables';
 import { PROBLEMS } from '@/domain/backup/problems';
 import type { BackupFile, JobBundle, ProgressListener } from '@/types/backup';
+import type { Job } from '@/types/job';
 import type { Repository, Tables } from '@/types/repository';
 import type { RestoreChoices, RestorePlan, RestoreProblem } from '@/types/restore';
 import { mapInBatches } from '@/utils/mapInBatches';
@@ -15,6 +16,7 @@ import { mapInBatches } from '@/utils/mapInBatches';
 import { selectJobCount } from '../selectors/jobs';
 import { selectIsImportBlocked, selectPhoneTables } from '../selectors/restore';
 import { selectAreTablesReadable } from '../selectors/storage';
+import { setJob } from '../slices/jobs';
 import { setTables } from '../slices/tables';
 import type { AppThunk } from '../types';
 import { reloadJobs } from './jobList';
@@ -61,11 +63,9 @@ function restoreTables(file: BackupFile, merge: TableMerge): AppThunk<Promise<vo
   };
 }
 
-/** Writes the job last, so it never references a child that is not stored. */
-async function writeBundle(repository: Repository, bundle: JobBundle): Promise<void> {
+async function writeChildren(repository: Repository, bundle: JobBundle): Promise<void> {
   for (const snapshot of bundle.snapshots) await repository.writeSnapshot(snapshot);
   for (const signature of bundle.signatures) await repository.writeSignature(signature);
-  await repository.writeJob(bundle.job);
 }
 
 function restoreJobs(
@@ -77,6 +77,7 @@ function restoreJobs(
   return async (dispatch, _getState, { repository, launchId }) => {
     const changedJobs = plan.jobs.filter(({ outcome }) => outcome !== 'leave');
     const touchedJobIds: string[] = [];
+    let unsavedJob: Job | undefined;
     try {
       await mapInBatches(changedJobs, onProgress, async ({ bundle, outcome }) => {
         const job = { ...bundle.job, rateCardId: getRateCardId(bundle.job) };
@@ -88,11 +89,18 @@ function restoreJobs(
         for (const merged of mergeJob(phoneVersion, { ...bundle, job }, resolution, launchId)) {
           // Recorded first: a rejected write may still have been stored.
           touchedJobIds.push(merged.job.id);
-          await writeBundle(repository, merged);
+          // The job comes last, so it never references a child that is not stored.
+          await writeChildren(repository, merged);
+          unsavedJob = merged.job;
+          await repository.writeJob(merged.job);
+          unsavedJob = undefined;
         }
       });
     } finally {
       await dispatch(reloadJobs(touchedJobIds));
+      // Queued for a retry: iOS reads a rejected write back from its cache, so a second restore in
+      // this launch would skip the job.
+      if (unsavedJob) dispatch(setJob(unsavedJob));
     }
   };
 }

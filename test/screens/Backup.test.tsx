@@ -141,10 +141,17 @@ describe('Restore', () => {
   });
 
   it('says when a file holds nothing new', async () => {
-    const data = { ...toStoredData(BUNDLE), rateCards: [buildRateCard()] };
+    const data = { ...toStoredData(BUNDLE), rateCards: [buildRateCard()], lastQuoteNumber: 7 };
     await openFile(toFileText(buildJobFile(BUNDLE)), data);
 
     expect(screen.getByText('This phone already has it all')).toBeOnTheScreen();
+  });
+
+  it('offers a backup whose only new value is a higher quote counter', async () => {
+    const file = buildBackupFile([], { settings: { nextQuoteNumber: 40 } });
+    await openFile(toFileText(file), { rateCards: [buildRateCard()] });
+
+    expect(screen.getByRole('button', { name: 'Restore backup' })).toBeOnTheScreen();
   });
 
   it('says when the currency of a shared job differs', async () => {

@@ -167,6 +167,17 @@ it('restores nothing while an edit is unsaved', async () => {
   expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(PROBLEMS.unsavedChanges);
 });
 
+it('stores a job whose write was rejected when the restore is repeated in the same launch', async () => {
+  const phone = await launchPhone();
+  phone.storage.chooseFault = ({ name, keys }) =>
+    name === 'setItem' && keys.includes(`job:${JOB_ID}`) ? 'reject' : undefined;
+  expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(PROBLEMS.interrupted);
+  phone.storage.chooseFault = () => undefined;
+
+  expect(await phone.restoreFile(BACKUP_TEXT)).toBeNull();
+  expect(phone.storage.disk.has(`job:${JOB_ID}`)).toBe(true);
+});
+
 describe.each(FAULTS)('a restore with the fault %s at any write', (fault) => {
   const addedBundle = buildSignedBundle();
   const concurrentBundle = { ...BUNDLE, job: { ...BUNDLE.job, versionVector: { crew: 1 } } };
