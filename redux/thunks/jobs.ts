@@ -56,12 +56,10 @@ export function deleteJob(jobId: string): AppThunk {
   };
 }
 
-/** Returns true when the job was blank, and so was discarded. */
-export function discardBlankJob(jobId: string): AppThunk<boolean> {
+/** A blank job takes no free slot, so it must not stay open for an Undo to fill it again. */
+export function discardBlankJobs(): AppThunk {
   return (dispatch, getState) => {
-    const job = selectJob(getState(), jobId);
-    if (!job || !isBlankJob(job)) return false;
-    dispatch(removeJob(jobId));
-    return true;
+    const blankJobs = Object.values(getState().jobs.documents).filter(isBlankJob);
+    for (const { id } of blankJobs) dispatch(removeJob(id));
   };
 }

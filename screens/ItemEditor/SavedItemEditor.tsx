@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { VolumeTotal } from '@/components/common/VolumeTotal';
 import { calculateItemVolume } from '@/domain/inventory/volume';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTickRestore } from '@/hooks/useTickRestore';
 import { selectItem } from '@/redux/selectors/items';
 import { selectRoom } from '@/redux/selectors/jobs';
 import { deleteItem, updateItem } from '@/redux/thunks/items';
@@ -25,6 +26,7 @@ export function SavedItemEditor({ reference }: { reference: ItemReference }): Re
   const navigation = useNavigation();
   const room = useAppSelector((state) => selectRoom(state, reference));
   const item = useAppSelector((state) => selectItem(state, reference));
+  const restoreTicks = useTickRestore(reference.jobId);
   if (!room || !item) return null;
 
   function deleteAndLeave(): void {
@@ -48,7 +50,14 @@ export function SavedItemEditor({ reference }: { reference: ItemReference }): Re
         }
       />
       <ScreenBody>
-        <ItemForm draft={item} onChange={(changes) => dispatch(updateItem(reference, changes))} />
+        <ItemForm
+          draft={item}
+          onChange={(changes) => {
+            const isSaved = dispatch(updateItem(reference, changes));
+            restoreTicks(item.id);
+            return isSaved;
+          }}
+        />
         <ItemActions
           reference={reference}
           item={item}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectSettings } from '@/redux/selectors/tables';
 import { startJob } from '@/redux/thunks/jobDetails';
-import { discardBlankJob } from '@/redux/thunks/jobs';
+import { discardBlankJobs } from '@/redux/thunks/jobs';
 import type { ScreenProps } from '@/types/navigation';
 
 import { JobList } from './JobList';
@@ -27,12 +27,10 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
   const hasJobs = useAppSelector((state) => selectJobCount(state) > 0);
   const companyName = useAppSelector((state) => selectSettings(state).companyName);
   const [query, setQuery] = useState('');
-  const newJobId = useRef<string>(null);
 
   useFocusEffect(
     useCallback(() => {
-      if (newJobId.current) dispatch(discardBlankJob(newJobId.current));
-      newJobId.current = null;
+      dispatch(discardBlankJobs());
     }, [dispatch]),
   );
 
@@ -43,7 +41,6 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
     const result = dispatch(startJob());
     if (result.status === 'limitReached') navigation.navigate('Upgrade', { reason: 'jobLimit' });
     if (result.status === 'added') {
-      newJobId.current = result.jobId;
       setQuery('');
       navigation.navigate('JobEditor', { jobId: result.jobId, intent: 'create' });
     }

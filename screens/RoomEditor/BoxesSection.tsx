@@ -6,9 +6,11 @@ import { TextButton } from '@/components/common/TextButton';
 import { Stepper } from '@/components/fields/Stepper';
 import { useFormatter } from '@/components/format/useFormatter';
 import { BOX_COUNT_FIELDS, BOX_LABELS } from '@/domain/inventory/boxes';
+import { getBoxRowId } from '@/domain/inventory/checklistRows';
 import { calculateBoxesVolume } from '@/domain/inventory/volume';
 import { useBoxCounter } from '@/hooks/useRoomCounters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTickRestore } from '@/hooks/useTickRestore';
 import { selectRoom } from '@/redux/selectors/jobs';
 import { selectBoxSizes } from '@/redux/selectors/tables';
 import { updateRoom } from '@/redux/thunks/rooms';
@@ -23,6 +25,7 @@ export function BoxesSection({ reference }: { reference: RoomReference }): React
   const room = useAppSelector((state) => selectRoom(state, reference));
   const boxSizes = useAppSelector(selectBoxSizes);
   const { count, estimatedCount, onAdd } = useBoxCounter(reference);
+  const restoreTicks = useTickRestore(reference.jobId);
   if (!room) return null;
 
   const estimate = formatCount(estimatedCount, 'box', 'boxes');
@@ -42,9 +45,10 @@ export function BoxesSection({ reference }: { reference: RoomReference }): React
             hint={`${formatVolume(boxSizes[size])} each`}
             value={room[BOX_COUNT_FIELDS[size]]}
             range={RANGES.boxCount}
-            onChange={(boxCount) =>
-              dispatch(updateRoom(reference, { [BOX_COUNT_FIELDS[size]]: boxCount }))
-            }
+            onChange={(boxCount) => {
+              dispatch(updateRoom(reference, { [BOX_COUNT_FIELDS[size]]: boxCount }));
+              restoreTicks(getBoxRowId(reference.roomId, size));
+            }}
           />
         ))}
       </Card>

@@ -6,7 +6,7 @@ import { setBoxSizes, setRateCards, updateSettings } from '@/redux/slices/tables
 import { selectToast } from '@/redux/slices/toast';
 import { editJob } from '@/redux/thunks/editJob';
 import { deleteItem, toggleItem, updateItem } from '@/redux/thunks/items';
-import { addJob, deleteJob, discardBlankJob, openJob } from '@/redux/thunks/jobs';
+import { addJob, deleteJob, discardBlankJobs, openJob } from '@/redux/thunks/jobs';
 import { addPiece } from '@/redux/thunks/pieces';
 import { issueQuote, signQuote } from '@/redux/thunks/quotes';
 import { addBoxEstimate, addRoom, deleteRoom, duplicateRoom } from '@/redux/thunks/rooms';
@@ -74,7 +74,7 @@ export const USER_ACTIONS = {
     model.recordDeletion(jobId);
     return deleteJob(jobId);
   }),
-  leaveJob: actOnJob(({ id }) => discardBlankJob(id)),
+  leaveJob: () => discardBlankJobs(),
   renameJob: actOnJob(({ id }, choice) =>
     editJob(id, (draft) => (draft.customerName = choice % 3 === 0 ? '' : `李 ${choice}`)),
   ),

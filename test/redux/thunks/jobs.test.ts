@@ -11,7 +11,7 @@ import { editJob } from '@/redux/thunks/editJob';
 import {
   addJob,
   deleteJob,
-  discardBlankJob,
+  discardBlankJobs,
   MAX_OPEN_JOB_COUNT,
   openJob,
 } from '@/redux/thunks/jobs';
@@ -65,19 +65,21 @@ describe('a new job', () => {
   });
 });
 
-describe('discardBlankJob', () => {
+describe('discardBlankJobs', () => {
   it('discards a blank job', async () => {
     const { store } = await launchStore();
     store.dispatch(addJob(blankJob));
 
-    expect(store.dispatch(discardBlankJob(blankJob.id))).toBe(true);
+    store.dispatch(discardBlankJobs());
+
     expect(selectJobLoadStatus(store.getState(), blankJob.id)).toBe('missing');
   });
 
   it('keeps a job with an entry', async () => {
     const { store } = await launchStore({ jobs: [job] });
 
-    expect(store.dispatch(discardBlankJob(job.id))).toBe(false);
+    store.dispatch(discardBlankJobs());
+
     expect(selectJobIds(store.getState())).toEqual([job.id]);
   });
 });

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getBoxRowId } from '@/domain/inventory/checklistRows';
+import { resizeTicks } from '@/domain/inventory/ticks';
+
+import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '../builders';
+import { buildJobOfVolume } from '../builders/quotes';
+import { readStoredTable } from '../support/readStoredTable';
+import { flushUpdates, openJob, press, renderApp, typeText } from '../support/renderApp';
+
+describe('a count that is typed digit by digit', () => {
+  const item = buildItem({ qty: 30 });
+  const room = buildRoom({ items: [item], boxesMedium: 30 });
+  const rowTicks = resizeTicks([], 25, new Date(TEST_NOW));
+  const ticks = { [item.id]: rowTicks, [getBoxRowId(room.id, 'medium')]: rowTicks };
+  const job = buildJob({ rooms: [room], ticks });
+
+  async function openRoom() {
+    const app = await renderApp({ jobs: [job] });
+    await openJob();
+    await press(/^Living room/);
+    return async () => {
+      const result = await app.repository.readJob(job.id);
+      return result.status === 'found' ? result.value.ticks : {};
+    };
+  }
+
+  it('keeps the ticks of the boxes', async () => {
+    const readTicks = await openRoom();
+
+    await typeText('Medium box', '3');
+    await typeText('Medium box', '35');
+
+    expect(await readTicks()).toEqual(ticks);
+  });
+
+  it('keeps the ticks of the units that an item still has', async () => {
+    const readTicks = await openRoom();
+    await press(/^Sofa/);
+
+    await typeText('Quantity', '2');
+    await typeText('Quantity', '20');
+
+    expect((await readTicks())[item.id]).toEqual(rowTicks.slice(0, 20));
+  });
+});
+
+it('does not let Undo bring back an emptied job past the free limit', async () => {
+  const app = await renderApp({ jobs: [buildJob(), buildJobOfVolume(1, { customerName: '' })] });
+  await openJob('Unnamed job');
+  fireEvent.press(screen.getByLabelText('Delete Living room', { includeHiddenElements: true }));
+  await press('Back');
+  await press('New job');
+  await typeText('Customer name', 'Okafor');
+
+  await press('Undo');
+
+  expect(await app.repository.listJobIds()).toHaveLength(2);
+});
+
+it('issues one quote and opens one preview for a double tap on Quote', async () => {
+  const app = await renderApp({ jobs: [buildJobOfVolume(20)] });
+  await openJob();
+  const button = screen.getByRole('button', { name: 'Quote' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+
+  expect(app.files.renderRequests).toMatchObject([{ fileName: 'Quote-0001.pdf' }]);
+  expect(await readStoredTable(app, 'lastQuoteNumber')).toBe(1);
+});
+
+it('opens no preview for a quote whose job cannot be stored', async () => {
+  const app = await renderApp({ jobs: [buildJobOfVolume(20)] });
+  jest.spyOn(app.repository, 'writeJob').mockRejectedValue(new Error('Storage is full'));
+  await openJob();
+
+  await press('Quote');
+
+  expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
+  expect(app.files.renderRequests).toEqual([]);
+});
+
+it('stores a rate typed as 2,55 as 2.55', async () => {
+  const app = await renderApp({ rateCards: [buildRateCard()] });
+  await press('Settings');
+  await press(/^Rate cards/);
+  await press(/^Standard/);
+
+  await typeText('Price per km', '2,55');
+
+  expect(await readStoredTable(app, 'rateCards')).toMatchObject([{ perKm: 2.55 }]);
+});
