@@ -130,6 +130,7 @@ export function ItemForm({
         <TextField
           multiline
           label="Note"
+          hint="Printed on the quote and the crew sheet."
           value={draft.note ?? ''}
           maxLength={MAX_LENGTHS.itemNote}
           onChange={(note) => onChange({ note })}
