@@ -1,4 +1,11 @@
-import { matchSorter } from 'match-sorter';
+import removeAccents from 'remove-accents';
+
+/** `removeAccents` tests about 400 alternatives per character, so it receives only these. */
+const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
+
+function foldText(text: string): string {
+  return text.replace(NON_ASCII_PATTERN, (part) => removeAccents(part)).toLowerCase();
+}
 
 /** Returns, in order, the `values` whose text contains every word of `query`, ignoring case and accents. */
 export function filterByWords<Value>(
@@ -6,18 +13,11 @@ export function filterByWords<Value>(
   query: string,
   getText: (value: Value) => string,
 ): readonly Value[] {
-  const words = query
-    .normalize()
-    .split(/\s+/)
-    .filter((word) => word !== '');
+  const words = foldText(query.normalize()).match(/\S+/g);
+  if (!words) return values;
 
-  return words.reduce(
-    (matches, word) =>
-      matchSorter(matches, word, {
-        keys: [getText],
-        threshold: matchSorter.rankings.CONTAINS,
-        sorter: (rankedValues) => rankedValues,
-      }),
-    values,
-  );
+  return values.filter((value) => {
+    const text = foldText(getText(value));
+    return words.every((word) => text.includes(word));
+  });
 }
