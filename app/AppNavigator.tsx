@@ -38,9 +38,10 @@ import { VehicleEditorScreen } from '@/screens/VehicleEditor/VehicleEditorScreen
 import { VehiclesScreen } from '@/screens/Vehicles/VehiclesScreen';
 import type { RouteParameters } from '@/types/navigation';
 
+import { ScreenStoreProvider } from './ScreenStoreProvider';
+
 const Stack = createNativeStackNavigator<RouteParameters>();
 
-// Covered screens are frozen, so an edit renders only the screen in view.
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false, freezeOnBlur: true };
 
 // Not `presentation: 'modal'`: on iOS that would cover toasts, sheets and dialogs.
@@ -55,7 +56,10 @@ export function AppNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
+      >
         <Stack.Screen name="Jobs" component={JobsScreen} />
         <Stack.Screen name="JobEditor" component={JobEditorScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />

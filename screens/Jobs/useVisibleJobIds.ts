@@ -1,25 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { getSearchText } from '@/domain/job/describeJob';
-import { useAppStore } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { selectJobListEntries } from '@/redux/selectors/jobs';
 import type { JobStatus } from '@/types/job';
 import { filterByWords } from '@/utils/filterByWords';
 
 /** Returns the ids of the jobs that match `query` and `status`, newest first. */
 export function useVisibleJobIds(query: string, status: JobStatus | null): string[] {
-  const store = useAppStore();
-  const [entries, setEntries] = useState(() => selectJobListEntries(store.getState()));
-
-  // Subscribed only while Jobs is in view, so an edit on another screen never walks the list.
-  useFocusEffect(
-    useCallback(() => {
-      const updateEntries = (): void => setEntries(selectJobListEntries(store.getState()));
-      updateEntries();
-      return store.subscribe(updateEntries);
-    }, [store]),
-  );
+  const entries = useAppSelector(selectJobListEntries);
 
   return useMemo(() => {
     if (query.trim() === '' && status === null) return entries.map(({ id }) => id);
