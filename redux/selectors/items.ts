@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { calculateRoomVolume } from '@/domain/inventory/volume';
 import type { Item } from '@/types/item';
 import type { ItemReference, RoomReference } from '@/types/job';
+import type { BoxCounts } from '@/types/room';
 
 import type { RootState } from '../types';
 import { selectRoom } from './jobs';
@@ -19,4 +20,12 @@ export function selectItem(state: RootState, reference: ItemReference): Item | u
 export function selectRoomVolume(state: RootState, reference: RoomReference): number {
   const room = selectRoom(state, reference);
   return room ? calculateRoomVolume(room, selectBoxSizes(state)) : 0;
+}
+
+/** Returns a new object each time. Compare it with `shallowEqual`. */
+export function selectBoxCounts(state: RootState, reference: RoomReference): BoxCounts | undefined {
+  const room = selectRoom(state, reference);
+  if (!room) return undefined;
+  const { boxesSmall, boxesMedium, boxesLarge } = room;
+  return { boxesSmall, boxesMedium, boxesLarge };
 }

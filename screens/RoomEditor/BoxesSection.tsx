@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
@@ -11,7 +12,7 @@ import { calculateBoxesVolume } from '@/domain/inventory/volume';
 import { useBoxCounter } from '@/hooks/useRoomCounters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTickRestore } from '@/hooks/useTickRestore';
-import { selectRoom } from '@/redux/selectors/jobs';
+import { selectBoxCounts } from '@/redux/selectors/items';
 import { selectBoxSizes } from '@/redux/selectors/tables';
 import { updateRoom } from '@/redux/thunks/rooms';
 import type { RoomReference } from '@/types/job';
@@ -22,14 +23,15 @@ import { formatCount } from '@/utils/formatCount';
 export function BoxesSection({ reference }: { reference: RoomReference }): ReactNode {
   const dispatch = useAppDispatch();
   const { formatVolume } = useFormatter();
-  const room = useAppSelector((state) => selectRoom(state, reference));
+  // Not the whole room, so that an edit of an item does not render the steppers.
+  const boxCounts = useAppSelector((state) => selectBoxCounts(state, reference), shallowEqual);
   const boxSizes = useAppSelector(selectBoxSizes);
   const { count, estimatedCount, onAdd } = useBoxCounter(reference);
   const restoreTicks = useTickRestore(reference.jobId);
-  if (!room) return null;
+  if (!boxCounts) return null;
 
   const estimate = formatCount(estimatedCount, 'box', 'boxes');
-  const total = `${formatCount(count, 'box', 'boxes')}, ${formatVolume(calculateBoxesVolume(room, boxSizes))}. `;
+  const total = `${formatCount(count, 'box', 'boxes')}, ${formatVolume(calculateBoxesVolume(boxCounts, boxSizes))}. `;
 
   return (
     <Section
@@ -43,7 +45,7 @@ export function BoxesSection({ reference }: { reference: RoomReference }): React
             key={size}
             label={BOX_LABELS[size]}
             hint={`${formatVolume(boxSizes[size])} each`}
-            value={room[BOX_COUNT_FIELDS[size]]}
+            value={boxCounts[BOX_COUNT_FIELDS[size]]}
             range={RANGES.boxCount}
             onChange={(boxCount) => {
               dispatch(updateRoom(reference, { [BOX_COUNT_FIELDS[size]]: boxCount }));
