@@ -3,13 +3,13 @@ import type { PieceRow } from '@/types/catalogue';
 // prettier-ignore
 export const APPLIANCES = [
   ['large-tv', 'Large TV', 'television', 'television', 145, 23, 90, 'television', 'telly'],
-  ['small-tv', 'Small TV', 'television', 'television', 105, 20, 68, 'television', 'telly'],
+  ['small-tv', 'Small TV', 'television', 'television-classic', 105, 20, 68, 'television', 'telly'],
   ['stereo', 'Stereo', 'appliance', 'audio-video', 55, 48, 86, 'hi-fi', 'record player'],
   ['speakers', 'Pair of speakers', 'appliance', 'speaker-multiple', 45, 30, 94, 'hi-fi'],
   ['small-fridge', 'Small fridge', 'appliance', 'fridge-variant-outline', 72, 72, 92, 'refrigerator'],
   ['fridge-freezer', 'Fridge freezer', 'appliance', 'fridge-outline', 60, 63, 185, 'refrigerator'],
   ['side-by-side-fridge', 'Side-by-side fridge', 'appliance', 'fridge-industrial-outline', 85, 62, 175, 'refrigerator'],
-  ['us-fridge', 'US-size fridge', 'appliance', 'fridge-industrial-outline', 100, 90, 188, 'refrigerator'],
+  ['us-fridge', 'US-size fridge', 'appliance', 'fridge-industrial', 100, 90, 188, 'refrigerator'],
   ['chest-freezer', 'Chest freezer', 'appliance', 'snowflake', 120, 68, 86, 'deep freeze'],
   ['washing-machine', 'Washing machine', 'appliance', 'washing-machine', 70, 70, 92, 'washer'],
   ['tumble-dryer', 'Tumble dryer', 'appliance', 'tumble-dryer', 70, 70, 92, 'drier'],
@@ -25,7 +25,7 @@ export const APPLIANCES = [
   ['computer', 'Computer', 'appliance', 'desktop-tower-monitor', 62, 45, 56, 'PC', 'desktop'],
   ['monitor', 'Monitor', 'appliance', 'monitor', 80, 30, 59, 'screen', 'display'],
   ['printer', 'Printer', 'appliance', 'printer-outline', 58, 52, 44, 'scanner'],
-  ['small-copier', 'Small copier', 'appliance', 'printer-outline', 70, 68, 72, 'photocopier'],
+  ['small-copier', 'Small copier', 'appliance', 'scanner', 70, 68, 72, 'photocopier'],
   ['large-copier', 'Large copier', 'appliance', 'printer', 95, 75, 120, 'photocopier'],
   ['server-rack', 'Server rack', 'appliance', 'server-outline', 60, 100, 120, 'network cabinet'],
 ] as const satisfies PieceRow[];

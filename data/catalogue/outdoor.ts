@@ -6,7 +6,7 @@ export const OUTDOOR = [
   ['motorcycle', 'Motorcycle', 'other', 'motorbike', 205, 72, 111, 'motorbike', 'moped', 'scooter'],
   ['lawn-mower', 'Lawn mower', 'other', 'mower', 100, 52, 77, 'lawnmower'],
   ['ride-on-mower', 'Ride-on mower', 'other', 'tractor-variant', 150, 78, 91, 'lawn tractor'],
-  ['wheelbarrow', 'Wheelbarrow', 'other', 'dolly', 120, 55, 52],
+  ['wheelbarrow', 'Wheelbarrow', 'other', 'wheel-barrow', 120, 55, 52],
   ['toolbox', 'Toolbox', 'other', 'toolbox-outline', 68, 40, 42, 'tool chest'],
   ['step-ladder', 'Step ladder', 'other', 'ladder', 185, 52, 18, 'steps'],
   ['extension-ladder', 'Extension ladder', 'other', 'ladder', 350, 46, 20],
