@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { RADII, SPACING, TONES, useColors, type Tone } from '@/components/theme';
+import {
+  RADII,
+  SPACING,
+  TONES,
+  TRANSITION_DURATION_MS,
+  useColors,
+  type Tone,
+} from '@/components/theme';
 import type { IconName } from '@/types/icon';
 
 import { AppText } from './AppText';
@@ -31,7 +39,10 @@ export function Notice({
   const { text, fill } = TONES[tone];
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
+    <Animated.View
+      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
+    >
       <View style={styles.row}>
         <Icon name={icon} color={text} />
         <View style={styles.texts}>
@@ -41,7 +52,7 @@ export function Notice({
         {trailing}
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { RADII, useColors } from '@/components/theme';
+import { RADII, useColors, useTransitionStyle } from '@/components/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   label: string;
+  /** Only `header` eases its changes, because a `plain` bar may be in a recycled row. */
   variant?: 'plain' | 'header';
 }
 
 export function ProgressBar({ fraction, label, variant = 'plain' }: ProgressBarProps): ReactNode {
   const colors = useColors();
+  const transitionStyle = useTransitionStyle('width');
   const percent = Math.floor(fraction * 100);
-  const [trackColor, fillColor] =
-    variant === 'header'
-      ? [colors.headerControlBorder, colors.accent]
-      : [colors.border, colors.success];
+  const width = `${percent}%` as const;
+  const isInHeader = variant === 'header';
 
   return (
     <View
@@ -26,9 +27,18 @@ export function ProgressBar({ fraction, label, variant = 'plain' }: ProgressBarP
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: trackColor }]}
+      style={[
+        styles.track,
+        { backgroundColor: isInHeader ? colors.headerControlBorder : colors.border },
+      ]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: fillColor }]} />
+      {isInHeader ? (
+        <Animated.View
+          style={[styles.fill, { width, backgroundColor: colors.accent }, transitionStyle]}
+        />
+      ) : (
+        <View style={[styles.fill, { width, backgroundColor: colors.success }]} />
+      )}
     </View>
   );
 }

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { createStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/components/theme';
+import {
+  createStyles,
+  MIN_TARGET_SIZE,
+  RADII,
+  SPACING,
+  useTransitionStyle,
+} from '@/components/theme';
 
 import { FieldLabel } from './FieldLabel';
+
+const TRACK_WIDTH = 48;
+const TRACK_PADDING = 3;
+const THUMB_SIZE = 22;
 
 interface SwitchProps {
   label: string;
@@ -18,6 +29,7 @@ interface SwitchProps {
 /** A switch in a 44-point target. `label` is its accessible name. */
 export function Switch({ label, value, onChange, children }: SwitchProps): ReactNode {
   const styles = useStyles();
+  const transitionStyle = useTransitionStyle('transform');
 
   return (
     <Touchable
@@ -29,7 +41,9 @@ export function Switch({ label, value, onChange, children }: SwitchProps): React
     >
       {children}
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb}>{value && <Icon name="check" size={14} color="success" />}</View>
+        <Animated.View style={[styles.thumb, value && styles.thumbOn, transitionStyle]}>
+          {value && <Icon name="check" size={14} color="success" />}
+        </Animated.View>
       </View>
     </Touchable>
   );
@@ -62,19 +76,20 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.md,
   },
   track: {
-    width: 48,
-    padding: 3,
+    width: TRACK_WIDTH,
+    padding: TRACK_PADDING,
     borderRadius: RADII.full,
-    alignItems: 'flex-start',
     backgroundColor: colors.borderStrong,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.success },
+  trackOn: { backgroundColor: colors.success },
   thumb: {
-    width: 22,
-    height: 22,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     borderRadius: RADII.full,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surface,
+    transform: [{ translateX: 0 }],
   },
+  thumbOn: { transform: [{ translateX: TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING }] },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { CardSegment } from '@/components/common/CardSegment';
@@ -73,7 +73,7 @@ export const ItemRow = memo(function ItemRow({
       <SwipeToDelete label={`Delete ${item.name}`} onDelete={() => runAction('delete')}>
         <View style={[styles.row, isSelected && styles.selectedRow]}>
           <View style={styles.line}>
-            <Pressable
+            <Touchable
               aria-hidden
               tabIndex={-1}
               delayLongPress={HANDLE_DELAY_MS}
@@ -83,7 +83,7 @@ export const ItemRow = memo(function ItemRow({
             >
               <Icon name="drag-vertical" size={20} color="borderStrong" />
               <IconTile icon={getItemIcon(item)} tone={item.included ? undefined : 'neutral'} />
-            </Pressable>
+            </Touchable>
             <Touchable
               aria-selected={isSelected}
               accessibilityActions={ACCESSIBILITY_ACTIONS}
