@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SPACING, useColors, type ColorName } from '@/components/theme';
+import { RADII, SPACING, useColors, useIsNarrow, type ColorName } from '@/components/theme';
 import type { IconName } from '@/types/icon';
 
 import { AppText } from './AppText';
@@ -17,6 +17,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** Shown in place of `label` on a narrow screen. `label` stays the accessible name. */
+  shortLabel?: string;
   onPress(): void;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
@@ -28,6 +30,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  shortLabel,
   onPress,
   icon,
   variant = 'primary',
@@ -36,6 +39,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const { fill, border, text } = VARIANTS[variant];
 
   return (
@@ -52,7 +56,7 @@ export function Button({
         icon && <Icon name={icon} color={text} />
       )}
       <AppText variant="heading" color={text} align="center" style={styles.label}>
-        {label}
+        {isNarrow && shortLabel ? shortLabel : label}
       </AppText>
     </Touchable>
   );

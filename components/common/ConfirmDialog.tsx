@@ -71,6 +71,8 @@ const useStyles = createStyles((colors) => ({
     alignSelf: 'center',
     marginHorizontal: 0,
     borderRadius: RADII.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   // Paper adds the top margin to a dialog's first child.

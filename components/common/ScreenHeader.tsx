@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN, createStyles, RADII, SPACING } from '@/components/theme';
+import { CONTENT_COLUMN, createStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/components/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -58,7 +58,7 @@ export function ScreenHeader({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+              <AppText variant="caption" color="onHeaderSecondary" numberOfLines={2}>
                 {subtitle}
               </AppText>
             ) : null}
@@ -79,7 +79,12 @@ const useStyles = createStyles((colors) => ({
     borderBottomRightRadius: RADII.lg,
   },
   column: { ...CONTENT_COLUMN, gap: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titleRow: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   titles: { flex: 1 },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  actions: { flexDirection: 'row', gap: 6, marginLeft: -6 },
 }));

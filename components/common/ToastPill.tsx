@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     borderRadius: RADII.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   // Taps pass through to the header's buttons.

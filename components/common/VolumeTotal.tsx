@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getUnitSymbol } from '@/utils/units';
+
 import { useFormatter } from '../format/useFormatter';
 import { AppText } from './AppText';
 
@@ -9,16 +11,20 @@ interface VolumeTotalProps {
   volumeM3: number;
 }
 
-/** The running volume at the start of a `BottomBar`. */
+/** The running volume at the start of a `BottomBar`. A small unit leaves the buttons more width. */
 export function VolumeTotal({ label, volumeM3 }: VolumeTotalProps): ReactNode {
-  const volume = useFormatter().formatVolume(volumeM3);
+  const { formatVolume, unitSystem } = useFormatter();
+  const volume = formatVolume(volumeM3);
+  const unitSymbol = getUnitSymbol('volume', unitSystem);
+
   return (
     <View accessible role="status" aria-label={`${label} ${volume}`} style={styles.total}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
       <AppText variant="title" isNumeric>
-        {volume}
+        {volume.slice(0, -unitSymbol.length)}
+        <AppText variant="strong">{unitSymbol}</AppText>
       </AppText>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/common/CardSegment';
+import { ScreenBody } from '@/components/common/ScreenBody';
 import { CONTENT_COLUMN, SPACING } from '@/components/theme';
 
 interface SettingsListProps<Entry> {
@@ -28,6 +29,8 @@ export function SettingsList<Entry>({
 }: SettingsListProps<Entry>): ReactNode {
   const insets = useSafeAreaInsets();
 
+  if (entries.length === 0 && emptyState) return <ScreenBody>{emptyState}</ScreenBody>;
+
   return (
     <View style={styles.body}>
       <FlashList
@@ -36,8 +39,7 @@ export function SettingsList<Entry>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
-        ListHeaderComponent={<View style={styles.header}>{entries.length > 0 && header}</View>}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
         renderItem={({ item, index }) => (
           <View style={[CONTENT_COLUMN, isSeparated && styles.separated]}>
             <CardSegment

@@ -50,6 +50,7 @@ export function CatalogueBar({
 }
 
 const styles = StyleSheet.create({
-  buttons: { width: '100%', flexDirection: 'row', gap: SPACING.sm },
+  // Below the total on a phone, and beside it on a tablet.
+  buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 300, flexDirection: 'row', gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 });

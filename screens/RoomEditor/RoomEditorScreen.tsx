@@ -59,12 +59,14 @@ export function RoomEditorScreen({ navigation, route }: ScreenProps<'RoomEditor'
         <View style={styles.buttons}>
           <Button
             label="Next room"
+            shortLabel="Next"
             variant="secondary"
             style={styles.button}
             onPress={addRoom.openQuick}
           />
           <Button
             label="Add items"
+            shortLabel="Add"
             style={styles.button}
             onPress={() => navigation.navigate('Catalogue', reference)}
           />
