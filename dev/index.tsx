@@ -9,6 +9,7 @@ import type { Services } from '@/types/services';
 
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
 import { growMultilineFields } from './browser/growMultilineFields';
+import { reportFontScale } from './browser/reportFontScale';
 import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
 import { DevApp } from './DevApp';
 import { loadScenarioStore } from './scenario/loadScenarioStore';
@@ -30,6 +31,7 @@ const storePromise = loadScenarioStore(AsyncStorage);
 
 if (Platform.OS === 'web') {
   growMultilineFields();
+  reportFontScale();
   suppressClickAfterDrag();
 }
 

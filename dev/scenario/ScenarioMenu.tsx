@@ -79,7 +79,12 @@ export function ScenarioMenu({
           <Card>
             <OptionGroup
               title="Storage"
-              labels={{ none: 'Works', write: 'Writes fail', read: 'Reads fail' }}
+              labels={{
+                none: 'Works',
+                write: 'Writes fail',
+                read: 'Reads fail',
+                hang: 'Reads hang',
+              }}
               value={scenario.storageFault}
               onChange={(storageFault) => onChange({ storageFault })}
             />

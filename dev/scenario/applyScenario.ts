@@ -16,7 +16,9 @@ function injectFaults(storage: KeyValueStorage, getScenario: () => Scenario): Ke
     kind: 'read' | 'write',
     operation: () => Promise<Result>,
   ): Promise<Result> {
-    if (getScenario().storageFault === kind) throw new Error(`storageFault is "${kind}"`);
+    const { storageFault } = getScenario();
+    if (storageFault === kind) throw new Error(`storageFault is "${kind}"`);
+    if (storageFault === 'hang' && kind === 'read') return new Promise(() => {});
     return operation();
   }
 

@@ -14,7 +14,7 @@ const scenarioSchema = z.object({
   scanner: scannerScenarioSchema,
   /** `default` is the device's own permission on a phone, and granted in a browser. */
   cameraPermission: z.enum(['default', 'granted', 'denied']),
-  storageFault: z.enum(['none', 'write', 'read']),
+  storageFault: z.enum(['none', 'write', 'read', 'hang']),
   pdfOutcome: z.enum(['succeed', 'slow', 'fail']),
   isSharingAvailable: z.boolean(),
 });

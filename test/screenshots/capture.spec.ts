@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { test } from '../e2e/support/preview';
+import { collectConsoleProblems } from '../e2e/support/preview';
 import { findControlProblems } from './findControlProblems';
 import { scaleText } from './scaleText';
 import { SCENES } from './scenes';
@@ -12,9 +12,14 @@ const ANIMATION_DURATION_MS = 700;
 
 for (const scene of SCENES) {
   test(scene.name, { tag: scene.isMain ? '@main' : [] }, async ({ page }, { project }) => {
+    const consoleProblems = collectConsoleProblems(page);
     const { insets, fontScale } = project.metadata;
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.addInitScript(
+      (previewFontScale) => Object.assign(window, { previewFontScale }),
+      fontScale,
+    );
 
     await scene.run(page, async (stateName) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -29,5 +34,10 @@ for (const scene of SCENES) {
       });
       expect.soft(await findControlProblems(page), fileName).toEqual([]);
     });
+
+    const { expectedError } = scene;
+    expect(
+      consoleProblems.filter((problem) => !expectedError || !problem.includes(expectedError)),
+    ).toEqual([]);
   });
 }

@@ -3,7 +3,11 @@ import type { Page } from '@playwright/test';
 /** Imitates the phone's text size setting, which a browser lacks. Icons keep their size, as on a phone. */
 export async function scaleText(page: Page, fontScale: number) {
   await page.evaluate((scale) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>(
+        '[dir="auto"], [dir="auto"] > span, input, textarea',
+      ),
+    ];
     const targets = elements
       .filter((element) => !element.dataset.isScaled)
       .map((element) => {

@@ -1,3 +1,4 @@
+import { APP_SCENES } from './app';
 import { BACKUP_SCENES } from './backup';
 import { CHECKLIST_SCENES } from './checklist';
 import { JOB_SCENES } from './jobs';
@@ -8,6 +9,7 @@ import { SETTINGS_SCENES } from './settings';
 import { UPGRADE_SCENES } from './upgrade';
 
 export const SCENES = [
+  ...APP_SCENES,
   ...JOB_SCENES,
   ...ROOM_SCENES,
   ...SCAN_SCENES,

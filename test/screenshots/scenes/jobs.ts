@@ -13,15 +13,18 @@ import {
   buildSettings,
   LIFETIME_ENTITLEMENT,
 } from '../../builders';
+import { buildSubscription } from '../../builders/entitlements';
 import { buildIssuedQuote, buildJobOfVolume } from '../../builders/quotes';
 import { getField, getText, openApp, tap } from '../../e2e/support/preview';
+import { swipeLeft } from '../../e2e/support/rooms';
 import { buildScenario } from '../../e2e/support/scenario';
+import type { StoredData } from '../../support/seedRepository';
 import type { Scene } from '../scene';
 
 const LONG_NAME =
   'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh & Partners International Holdings Limited';
 
-function openBusiness(page: Page) {
+function openBusiness(page: Page, data: StoredData = {}) {
   return openApp(page, {
     jobs: createSampleJobs(new Date(), randomUUID),
     rateCards: [
@@ -35,6 +38,7 @@ function openBusiness(page: Page) {
     ],
     settings: buildSettings({ companyName: 'Harbour Removals', taxName: 'VAT' }),
     entitlement: LIFETIME_ENTITLEMENT,
+    ...data,
   });
 }
 
@@ -72,6 +76,54 @@ export const JOB_SCENES: Scene[] = [
     },
   },
   {
+    name: 'imperial',
+    isMain: true,
+    async run(page, capture) {
+      await openBusiness(page, {
+        settings: buildSettings({
+          companyName: 'Bay Movers',
+          unitSystem: 'imperial',
+          currency: 'USD',
+        }),
+      });
+      await capture('jobs');
+      await tap(page, /^Lena Hartmann/);
+      await capture('job-detail');
+      await tap(page, /^Living/);
+      await capture('room-editor');
+      await tap(page, 'Add items');
+      await capture('catalogue');
+      await tap(page, 'Done');
+      await tap(page, 'Back');
+      await tap(page, 'Quote');
+      await capture('quote');
+    },
+  },
+  {
+    name: 'jobs-lapsed',
+    async run(page, capture) {
+      await openBusiness(page, {
+        entitlement: buildSubscription({ expiresAt: '2020-01-31T12:00:00.000Z' }),
+      });
+      await capture('list');
+      await tap(page, 'New job');
+      await capture('new-job');
+    },
+  },
+  {
+    name: 'job-swipe',
+    async run(page, capture) {
+      await openBusiness(page);
+      await swipeLeft(page.getByRole('button', { name: /^Okafor/ }));
+      await capture('job');
+      await tap(page, /^Lena Hartmann/);
+      await swipeLeft(page.getByRole('button', { name: /^Kitchen/ }).first());
+      await capture('room');
+      await page.getByLabel('Delete Kitchen').click();
+      await capture('undo');
+    },
+  },
+  {
     name: 'job-choices',
     async run(page, capture) {
       await openBusiness(page);
@@ -96,6 +148,7 @@ export const JOB_SCENES: Scene[] = [
   },
   {
     name: 'job-editor',
+    isMain: true,
     async run(page, capture) {
       await openApp(page, {
         jobs: [
