@@ -10,12 +10,12 @@ const TEXTS = {
   startup: {
     title: 'Could not open your jobs',
     message:
-      'Nothing has been changed or deleted. Check that the phone has free space, then try again.',
+      'Nothing has been changed or deleted. Check that the device has free space, then try again.',
     action: 'Retry',
   },
   render: {
     title: 'Something went wrong',
-    message: 'This screen could not be shown. Your jobs are still on this phone.',
+    message: 'This screen could not be shown. Your jobs are still on this device.',
     action: 'Back to jobs',
   },
 };

@@ -19,7 +19,7 @@ export function PdfPreview({
   onRetry,
   onShare,
   onSave,
-  failureMessage = 'Check that the phone has free space, then try again.',
+  failureMessage = 'Check that the device has free space, then try again.',
 }: PdfPreviewProps & { failureMessage?: string }): ReactNode {
   const styles = useStyles();
 

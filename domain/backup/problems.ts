@@ -8,7 +8,7 @@ export const PROBLEMS = {
   },
   readFailed: {
     title: 'The file could not be opened',
-    message: 'If it is in cloud storage, download it to this phone and choose it again.',
+    message: 'If it is in cloud storage, download it to this device and choose it again.',
   },
   foreign: {
     title: 'This is not a Roomtally file',
@@ -27,7 +27,7 @@ export const PROBLEMS = {
     message: 'Update the app, then choose the file again.',
   },
   unsavedChanges: {
-    title: 'This phone could not save',
+    title: 'This device could not save',
     message: 'Your latest changes are not saved yet. Free up some space, then try again.',
   },
   unreadableTables: {

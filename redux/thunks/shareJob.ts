@@ -61,7 +61,7 @@ export function shareJobFile(jobId: string): AppThunk<Promise<void>> {
 export function shareUnreadableJob(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository }) => {
     const text = await repository.readRawJob(jobId);
-    if (text === null) dispatch(showError('The phone could not read this job from its storage.'));
+    if (text === null) dispatch(showError('The device could not read this job from its storage.'));
     else await dispatch(shareText(getJobFileName(`unreadable ${jobId}`), [text]));
   };
 }

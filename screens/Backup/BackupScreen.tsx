@@ -51,7 +51,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           <Notice
             tone="danger"
             title={`This backup leaves out ${omissionsText}`}
-            message="This phone could not read that data. Keep your earlier backups."
+            message="This device could not read that data. Keep your earlier backups."
           />
         )}
         <Section title="From a file">
@@ -66,7 +66,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
         </Section>
         <Section
           title="In your backup"
-          footnote="Your jobs are only on this phone, so keep the file somewhere else. Anyone who has it can read your customers’ details. Pro is restored through the store."
+          footnote="Your jobs are only on this device, so keep the file somewhere else. Anyone who has it can read your customers’ details. Pro is restored through the store."
         >
           <RowGroup>
             <ListRow
@@ -90,6 +90,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
       <BottomBar>
         <Button
           label="Save backup"
+          shortLabel="Save"
           variant="secondary"
           isDisabled={isExporting}
           onPress={() => exportBackup('save')}
@@ -97,6 +98,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
         />
         <Button
           label="Share backup"
+          shortLabel="Share"
           icon="export-variant"
           isDisabled={isExporting}
           onPress={() => exportBackup('share')}

@@ -60,7 +60,7 @@ export function JobMenu({ job }: { job: Job }): ReactNode {
     {
       icon: 'share-variant-outline',
       title: 'Send job to the crew',
-      subtitle: 'A file for another phone, with your prices',
+      subtitle: 'A file for another device, with your prices',
       onSelect: () => dispatch(shareJobFile(jobId)),
     },
     {

@@ -9,9 +9,9 @@ import { shareUnreadableJob } from '@/redux/thunks/shareJob';
 import type { UnreadableReason } from '@/types/repository';
 
 const MESSAGES: Record<UnreadableReason, string> = {
-  invalid: 'Its data is damaged. It stays on this phone, and you can export it for support.',
+  invalid: 'Its data is damaged. It stays on this device, and you can export it for support.',
   newer: 'It was saved by a newer version of Roomtally. Update the app to open it.',
-  readFailed: 'The phone did not return its data. Nothing has been deleted.',
+  readFailed: 'The device did not return its data. Nothing has been deleted.',
 };
 
 interface UnreadableJobCardProps {

@@ -23,7 +23,7 @@ import type { Formatter } from '@/utils/createFormatter';
 import { toCalendarDate } from '@/utils/dates';
 
 const UNREADABLE_MESSAGE =
-  'This quote could not be read from the phone. Try again, or go back and update the quote.';
+  'This quote could not be read from the device. Try again, or go back and update the quote.';
 
 function describeValidity(quote: QuoteSummary, now: Date, { formatDate }: Formatter): string {
   if (quote.signedAt) {

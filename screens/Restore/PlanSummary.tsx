@@ -62,15 +62,15 @@ export function PlanSummary({ plan, nextCurrency }: PlanSummaryProps): ReactNode
           title={`The file is priced in ${settings.currency}`}
           message={
             nextCurrency === currency
-              ? `This phone uses ${currency} and does not convert rates. Issued quotes keep their currency.`
-              : `This phone will change from ${currency} to ${nextCurrency}. Rates are not converted.`
+              ? `This device uses ${currency} and does not convert rates. Issued quotes keep their currency.`
+              : `This device will change from ${currency} to ${nextCurrency}. Rates are not converted.`
           }
         />
       )}
       {omissionsText && (
         <Notice
           title={`The file lacks ${omissionsText}`}
-          message="The phone that made it could not read that data."
+          message="The device that made it could not read that data."
         />
       )}
     </>

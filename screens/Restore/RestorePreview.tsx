@@ -77,7 +77,7 @@ export function RestorePreview({
           <Notice
             tone="success"
             icon="check-circle-outline"
-            title="This phone already has it all"
+            title="This device already has it all"
           />
         )}
         <PlanSummary plan={plan} nextCurrency={nextCurrency} />

@@ -37,7 +37,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
           icon="file-alert-outline"
           tone="danger"
           title={step.problem.title}
-          message={`${step.problem.message} Nothing on this phone has changed.`}
+          message={`${step.problem.message} Nothing on this device has changed.`}
           buttonLabel="Choose another file"
           onPress={chooseFile}
         />

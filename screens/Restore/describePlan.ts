@@ -13,15 +13,15 @@ const SECTIONS: { outcome: JobOutcome; title: string; note?: string }[] = [
     title: 'Changed in both places',
     note: 'Keep both adds the file’s version as a restored copy. Quotes and signatures from both are kept either way.',
   },
-  { outcome: 'replace', title: 'To replace', note: 'The file has a newer version.' },
+  { outcome: 'replace', title: 'To update', note: 'The file has a newer version.' },
   {
     outcome: 'copy',
     title: 'To add as a copy',
-    note: 'The version on this phone cannot be read. It stays as it is.',
+    note: 'The version on this device cannot be read. It stays as it is.',
   },
   { outcome: 'extend', title: 'To complete', note: 'Missing quotes and signatures are added.' },
   { outcome: 'add', title: 'To add' },
-  { outcome: 'leave', title: 'To leave', note: 'This phone has the same or a newer version.' },
+  { outcome: 'leave', title: 'To leave', note: 'This device has the same or a newer version.' },
 ];
 
 export function countJobs({ jobs }: RestorePlan, ...outcomes: JobOutcome[]): number {

@@ -32,7 +32,7 @@ export function useRestoreFlow(): RestoreFlow {
   }
 
   async function previewFile(file: BackupFile): Promise<void> {
-    const onProgress = createProgressListener('Comparing with this phone');
+    const onProgress = createProgressListener('Comparing with this device');
     setStep({ name: 'preview', plan: await dispatch(planRestore(file, onProgress)) });
   }
 

@@ -55,7 +55,7 @@ export function PlanNotice({ status, reason }: PlanNoticeProps): ReactNode {
           tone="success"
           icon="check-decagram"
           title="Yours for life"
-          message="There is nothing to renew. On a new phone, tap Restore."
+          message="There is nothing to renew. On a new device, tap Restore."
         />
       );
   }

@@ -144,7 +144,7 @@ describe('Restore', () => {
     const data = { ...toStoredData(BUNDLE), rateCards: [buildRateCard()], lastQuoteNumber: 7 };
     await openFile(toFileText(buildJobFile(BUNDLE)), data);
 
-    expect(screen.getByText('This phone already has it all')).toBeOnTheScreen();
+    expect(screen.getByText('This device already has it all')).toBeOnTheScreen();
   });
 
   it('offers a backup whose only new value is a higher quote counter', async () => {
@@ -158,7 +158,7 @@ describe('Restore', () => {
     await openFile(toFileText(buildJobFile(BUNDLE, 'GBP')), { rateCards: [buildRateCard()] });
 
     expect(screen.getByText('The file is priced in GBP')).toBeOnTheScreen();
-    expect(screen.getByText(/This phone uses EUR/)).toBeOnTheScreen();
+    expect(screen.getByText(/This device uses EUR/)).toBeOnTheScreen();
   });
 
   it('leads to Upgrade when a new shared job is past the free limit', async () => {
