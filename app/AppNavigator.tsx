@@ -42,7 +42,12 @@ import { ScreenStoreProvider } from './ScreenStoreProvider';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false, freezeOnBlur: true };
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  freezeOnBlur: true,
+  // From iOS 26 a swipe anywhere goes back by default, even the one that closes a row's Delete button.
+  fullScreenGestureEnabled: false,
+};
 
 // Not `presentation: 'modal'`: on iOS that would cover toasts, sheets and dialogs.
 const OVERLAY: NativeStackNavigationOptions = {
