@@ -19,7 +19,6 @@ export function LoadingProgress({ jobId }: { jobId: string }): ReactNode {
           color="onHeader"
           isNumeric
           numberOfLines={1}
-          adjustsFontSizeToFit
           style={styles.count}
         >
           {loadedCount}/{pieceCount}

@@ -18,7 +18,7 @@ export function ExampleTotal({ volumeM3, total }: { volumeM3: number; total: num
       <AppText variant="caption" color="textSecondary" numberOfLines={1}>
         {label}
       </AppText>
-      <AppText variant="title" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="title" isNumeric>
         {formatMoney(total)}
       </AppText>
     </View>
