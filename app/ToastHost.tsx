@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastPill } from '@/components/common/ToastPill';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { SPACING } from '@/components/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSaveStatus } from '@/redux/selectors/storage';
@@ -37,9 +38,7 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, dispatch]);
 
-  useEffect(() => {
-    if (hasSaveFailed) AccessibilityInfo.announceForAccessibility(SAVE_FAILURE_MESSAGE);
-  }, [hasSaveFailed]);
+  useAnnouncement(hasSaveFailed ? SAVE_FAILURE_MESSAGE : null);
 
   if (!toast && !hasSaveFailed) return null;
   const deletion = toast?.deletion;

@@ -8,6 +8,7 @@ import { formatCount } from '@/utils/formatCount';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 interface ProgressCardProps {
   title: string;
@@ -18,14 +19,13 @@ interface ProgressCardProps {
 export function ProgressCard({ title, progress }: ProgressCardProps): ReactNode {
   const colors = useColors();
   const { doneCount, totalCount } = progress;
+  useAnnouncement(title);
 
   return (
     <Card>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="strong" aria-live="polite">
-            {title}
-          </AppText>
+          <AppText variant="strong">{title}</AppText>
           <AppText variant="caption" color="textSecondary" isNumeric>
             {totalCount > 0
               ? `${doneCount} of ${formatCount(totalCount, 'job')}`

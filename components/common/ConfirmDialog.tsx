@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, RADII, SPACING } from '@/components/theme';
 import type { IconName } from '@/types/icon';
@@ -8,7 +9,9 @@ import type { IconName } from '@/types/icon';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
-import { ThemedPortal } from './ThemedPortal';
+import { ModalPortal } from './ModalPortal';
+
+const MAX_WIDTH = 380;
 
 interface ConfirmDialogProps {
   title: string;
@@ -34,13 +37,20 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // In points: on iOS, Paper applies `width` to an outer view and the maximums to an inner one.
+  const size = {
+    width: Math.min(width - 2 * SPACING.xl, MAX_WIDTH),
+    maxHeight: height - insets.top - insets.bottom - 2 * SPACING.xl,
+  };
 
   // An open keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <ThemedPortal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+    <ModalPortal>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, size]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} size={56} />
           <AppText role="heading" variant="title" align="center" style={styles.text}>
@@ -59,15 +69,12 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Dialog>
-    </ThemedPortal>
+    </ModalPortal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   dialog: {
-    width: '88%',
-    maxWidth: 380,
-    maxHeight: '92%',
     alignSelf: 'center',
     marginHorizontal: 0,
     borderRadius: RADII.lg,

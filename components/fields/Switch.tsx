@@ -20,6 +20,7 @@ const THUMB_SIZE = 22;
 
 interface SwitchProps {
   label: string;
+  hint?: string;
   value: boolean;
   onChange(value: boolean): void;
   /** Visible content that is part of the target. */
@@ -27,7 +28,7 @@ interface SwitchProps {
 }
 
 /** A switch in a 44-point target. `label` is its accessible name. */
-export function Switch({ label, value, onChange, children }: SwitchProps): ReactNode {
+export function Switch({ label, hint, value, onChange, children }: SwitchProps): ReactNode {
   const styles = useStyles();
   const transitionStyle = useTransitionStyle('transform');
 
@@ -36,6 +37,7 @@ export function Switch({ label, value, onChange, children }: SwitchProps): React
       role="switch"
       aria-label={label}
       aria-checked={value}
+      accessibilityHint={hint}
       onPress={() => onChange(!value)}
       style={styles.target}
     >
@@ -50,7 +52,6 @@ export function Switch({ label, value, onChange, children }: SwitchProps): React
 }
 
 interface SwitchRowProps extends Omit<SwitchProps, 'children'> {
-  hint?: string;
   /** The accessible name, where `label` alone is ambiguous. */
   accessibleName?: string;
 }
@@ -62,7 +63,7 @@ export function SwitchRow({
   ...switchProps
 }: SwitchRowProps): ReactNode {
   return (
-    <Switch label={accessibleName} {...switchProps}>
+    <Switch label={accessibleName} hint={hint} {...switchProps}>
       <FieldLabel label={label} hint={hint} />
     </Switch>
   );

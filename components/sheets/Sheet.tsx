@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { ThemedPortal } from '@/components/common/ThemedPortal';
+import { ModalPortal } from '@/components/common/ModalPortal';
 import { useBackButton } from '@/components/common/useBackButton';
 import {
   createStyles,
@@ -37,9 +38,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <ThemedPortal>
+    <ModalPortal>
       <Animated.View
-        aria-modal
         onAccessibilityEscape={onClose}
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={StyleSheet.absoluteFill}
@@ -47,11 +47,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         <BottomSheet
           // An accessible container would hide its children from VoiceOver.
           accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
           enablePanDownToClose
           topInset={insets.top + SPACING.sm}
           backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           style={{ marginHorizontal: sideMargin }}
           onClose={onClose}
         >
@@ -68,7 +70,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
-    </ThemedPortal>
+    </ModalPortal>
   );
 }
 
@@ -87,15 +89,31 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+// Screen readers announce the library's own background and handle as sliders, which do nothing.
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background, { pointerEvents }]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
 const useStyles = createStyles((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
     borderTopLeftRadius: RADII.lg,
     borderTopRightRadius: RADII.lg,
   },
-  handle: { width: 40, backgroundColor: colors.borderStrong, opacity: 0.5 },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADII.full,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.5,
+  },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },

@@ -2,6 +2,7 @@ import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { ModalBackground } from '@/components/common/ModalPortal';
 import { LIGHT_COLORS } from '@/data/palette';
 
 import { DARK_COLORS } from './colors';
@@ -15,7 +16,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ColorsContext value={colors}>
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme}>
+        <ModalBackground>{children}</ModalBackground>
+      </PaperProvider>
     </ColorsContext>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useFormatter } from '@/components/format/useFormatter';
 import { CONTENT_COLUMN, RADII, SCANNER_COLORS, SPACING } from '@/components/theme';
 import { calculateItemsVolume } from '@/domain/inventory/volume';
@@ -30,12 +31,13 @@ export function ScanPanel({
     { label: 'Items', value: items.reduce((sum, item) => sum + item.qty, 0) },
     { label: 'Volume', value: formatTotalVolume(calculateItemsVolume(items)) },
   ];
+  useAnnouncement(hint.title);
 
   return (
     <View style={[styles.column, { paddingBottom }]}>
       <View style={styles.panel}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <View accessible aria-live="polite" style={styles.hint}>
+          <View accessible style={styles.hint}>
             <Icon name={hint.icon} size={26} color="accent" />
             <View style={styles.hintText}>
               <AppText variant="heading">{hint.title}</AppText>
