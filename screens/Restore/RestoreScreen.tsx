@@ -55,7 +55,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
           {...step.problem}
           icon="alert-circle-outline"
           tone="danger"
-          buttonLabel="Try again"
+          buttonLabel="Retry"
           onPress={() => previewFile(step.file)}
         />
       )}

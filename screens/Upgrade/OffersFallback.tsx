@@ -16,7 +16,7 @@ export function OffersFallback({ state, onRetry }: OffersFallbackProps): ReactNo
 
   return (
     <StateMessage icon="alert-circle-outline" {...FAILURE_MESSAGES[state]}>
-      {state !== 'unavailable' && <Button icon="refresh" label="Try again" onPress={onRetry} />}
+      {state !== 'unavailable' && <Button icon="refresh" label="Retry" onPress={onRetry} />}
     </StateMessage>
   );
 }

@@ -134,7 +134,7 @@ describe('Restore', () => {
     await press('Restore backup');
     expect(screen.getByRole('heading', { name: 'The restore did not finish' })).toBeOnTheScreen();
     app.repository.shouldFailWrites = false;
-    await press('Try again');
+    await press('Retry');
     await press('Restore backup');
 
     expect(screen.getByText('1 job added.')).toBeOnTheScreen();

@@ -52,7 +52,7 @@ describe('offers', () => {
     expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
 
     billing.state.outcome = 'succeed';
-    await press('Try again');
+    await press('Retry');
 
     expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
