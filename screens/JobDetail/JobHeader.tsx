@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useFormatter } from '@/components/format/useFormatter';
-import { createStyles, RADII, SPACING, type ColorName } from '@/components/theme';
+import { createStyles, RADII, SPACING, useIsNarrow, type ColorName } from '@/components/theme';
 import { JOB_STATUSES } from '@/data/jobStatuses';
 import { countPieces } from '@/domain/inventory/volume';
 import { getJobTitle } from '@/domain/job/describeJob';
@@ -63,9 +63,11 @@ interface FigureProps {
 
 function Figure({ label, value, color = 'onHeader' }: FigureProps): ReactNode {
   const styles = useStyles();
+  // Without their boxes, the three figures fit one line of a narrow screen.
+  const isNarrow = useIsNarrow();
 
   return (
-    <View accessible aria-label={`${label} ${value}`} style={styles.figure}>
+    <View accessible aria-label={`${label} ${value}`} style={!isNarrow && styles.box}>
       <AppText variant="caption" color="onHeaderSecondary">
         {label}
       </AppText>
@@ -77,8 +79,13 @@ function Figure({ label, value, color = 'onHeader' }: FigureProps): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: {
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  box: {
     flexGrow: 1,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
