@@ -106,7 +106,7 @@ export const BACKUP_SCENES: Scene[] = [
   {
     name: 'import-job',
     async run(page, capture) {
-      await openApp(page, USED_PHONE);
+      await openApp(page, { ...USED_PHONE, settings: buildSettings({ nextQuoteNumber: 8 }) });
       await openRestore(page);
       await chooseFile(page, toFileText(buildJobFile(FILE_JOBS[2]!)));
       await capture('up-to-date');
