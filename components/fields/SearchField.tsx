@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
@@ -16,7 +16,7 @@ import {
 import { MAX_LENGTHS } from '@/types/limits';
 
 interface SearchFieldProps {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the placeholder unless enlarged text would cut it. */
   label: string;
   query: string;
   onChange(query: string): void;
@@ -27,6 +27,7 @@ interface SearchFieldProps {
 export function SearchField({ label, query, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
 
   return (
     <View style={styles.field}>
@@ -34,7 +35,7 @@ export function SearchField({ label, query, onChange, autoFocus }: SearchFieldPr
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isTextEnlarged ? 'Search' : label}
         placeholderTextColor={colors.onHeaderSecondary}
         selectionColor={colors.accent}
         value={query}

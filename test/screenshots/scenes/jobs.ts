@@ -163,6 +163,8 @@ export const JOB_SCENES: Scene[] = [
       await tap(page, 'Quote');
       await getField(page, 'Distance').fill('12abc');
       await capture('errors');
+      // Leaving the field removes its error, which would move the next target during the tap.
+      await getField(page, 'Distance').blur();
       await tap(page, /^Move date/);
       await capture('date');
       await tap(page, 'Set date');

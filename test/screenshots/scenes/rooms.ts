@@ -1,3 +1,5 @@
+import { ROOM_TYPES } from '@/data/roomTypes';
+
 import { buildItem, buildJob, buildRoom, buildSettings } from '../../builders';
 import { buildScannedRoom } from '../../builders/rooms';
 import { getField, openApp, tap } from '../../e2e/support/preview';
@@ -46,6 +48,18 @@ export const ROOM_SCENES: Scene[] = [
       await tap(page, /^Add \d+ boxes/);
       await tap(page, 'Next room');
       await capture('next-room');
+    },
+  },
+  {
+    name: 'catalogue-tab',
+    async run(page, capture) {
+      await openApp(page, { jobs: [buildJob({ rooms: [buildRoom()] })] });
+      await openRoom(page);
+      await tap(page, 'Add items');
+      for (const [roomType, { label }] of Object.entries(ROOM_TYPES)) {
+        await tap(page, label, 'radio');
+        await capture(roomType);
+      }
     },
   },
   {
