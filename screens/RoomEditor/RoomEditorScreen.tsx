@@ -26,7 +26,8 @@ function describeRoom({ source, floorAreaM2, ceilingHeightM }: Room, formatter: 
     floorAreaM2 && formatter.formatArea(floorAreaM2),
     ceilingHeightM && `ceiling ${formatter.formatHeight(ceilingHeightM)}`,
   ];
-  return parts.filter(Boolean).join(' · ');
+  // No-break spaces let the subtitle wrap only between its parts.
+  return parts.flatMap((part) => (part ? part.replaceAll(' ', '\u00A0') : [])).join(' · ');
 }
 
 export function RoomEditorScreen({ navigation, route }: ScreenProps<'RoomEditor'>): ReactNode {
