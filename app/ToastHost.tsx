@@ -9,7 +9,7 @@ import { SPACING } from '@/components/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSaveStatus } from '@/redux/selectors/storage';
 import { dismissToast, selectToast } from '@/redux/slices/toast';
-import { retrySaves } from '@/redux/thunks/saves';
+import { retrySaves, SAVE_FAILURE_MESSAGE } from '@/redux/thunks/saves';
 import { undoDeletion } from '@/redux/thunks/undoDeletion';
 
 const SHORT_DURATION_MS = 3000;
@@ -18,8 +18,6 @@ const LONG_DURATION_MS = 7000;
 
 /** The height of a header's title row. A toast below it leaves the back button in reach. */
 const HEADER_HEIGHT = 60;
-
-const SAVE_FAILURE_MESSAGE = 'Could not save, try again';
 
 export function ToastHost(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,5 +1,5 @@
-import { getAccess, type Access } from '@/domain/entitlement/getAccess';
-import { selectEntitlement } from '@/redux/selectors/tables';
+import type { Access } from '@/domain/entitlement/getAccess';
+import { selectAccess } from '@/redux/selectors/tables';
 
 import { useServices } from './useServices';
 import { useAppSelector } from './useStore';
@@ -7,5 +7,5 @@ import { useAppSelector } from './useStore';
 export function useAccess(): Access {
   const { clock } = useServices();
 
-  return useAppSelector((state) => getAccess(selectEntitlement(state), clock.getNow()));
+  return useAppSelector((state) => selectAccess(state, clock.getNow()));
 }

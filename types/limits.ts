@@ -23,6 +23,9 @@ export const RANGES = {
   payloadKg: { min: 50, max: 50_000 },
 } as const satisfies Record<string, NumberRange>;
 
+/** The highest number that is issued. Its successor must fit in `settings.nextQuoteNumber`. */
+export const MAX_QUOTE_NUMBER = RANGES.quoteNumber.max - 1;
+
 /** Maximum text lengths, in UTF-16 code units. */
 export const MAX_LENGTHS = {
   name: 100,

@@ -1,12 +1,10 @@
 import type { Deletion } from './deletion';
 
-export type ToastTone = 'success' | 'error' | 'info';
-
 export interface Toast {
   /** Differs from that of every earlier toast, also when the message repeats. */
   id: number;
   message: string;
-  tone: ToastTone;
+  tone: 'success' | 'error' | 'info';
   /** Present when the toast offers Undo. */
   deletion?: Deletion;
 }

@@ -20,6 +20,7 @@ const DATE_PATTERNS = {
   full: 'EEE d MMMM yyyy',
   long: 'd MMMM yyyy',
   medium: 'd MMM yyyy',
+  mediumWithTime: 'd MMM yyyy, HH:mm',
   short: 'EEE d MMM',
   day: 'dd',
   month: 'MMM',
@@ -50,6 +51,8 @@ export interface Formatter {
   formatWeight(weightKg: number): string;
   /** `date` is `YYYY-MM-DD`. */
   formatDate(date: string, style: keyof typeof DATE_PATTERNS): string;
+  /** Prints `timestamp` in the device's time zone. */
+  formatTimestamp(timestamp: string | Date, style: keyof typeof DATE_PATTERNS): string;
 }
 
 export function createFormatter({
@@ -120,5 +123,6 @@ export function createFormatter({
     formatDistance: (distanceKm) => formatMeasure(distanceKm, 'distance'),
     formatWeight: (weightKg) => formatMeasure(weightKg, 'weight'),
     formatDate: (date, style) => format(toLocalNoon(date), DATE_PATTERNS[style]),
+    formatTimestamp: (timestamp, style) => format(new Date(timestamp), DATE_PATTERNS[style]),
   };
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { LIGHT_COLORS } from '@/data/palette';
-import { getFootprint } from '@/domain/scan/boxes';
+import { getFootprint, getTopM } from '@/domain/scan/boxes';
 import { capturedRoomSchema } from '@/domain/scan/capturedRoomSchema';
 import { parseCapturedRoom, type ScanBox, type ScannedRoom } from '@/domain/scan/parseCapturedRoom';
 import { createPolygonPath } from '@/domain/scan/planGeometry';
@@ -20,7 +20,7 @@ function projectPoint([x, y]: Vector, heightM: number): Vector {
 /** Returns the projected sides and top of `box`. */
 function projectFaces(box: ScanBox): Vector[][] {
   const footprint = getFootprint(box);
-  const topM = box.elevationM + box.heightM;
+  const topM = getTopM(box);
   const sides = getEdges(footprint).map(([start, end]) => [
     projectPoint(start, box.elevationM),
     projectPoint(end, box.elevationM),

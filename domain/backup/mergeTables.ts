@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { DEFAULT_BOX_SIZES } from '@/data/defaults';
 import type { BackupFile } from '@/types/backup';
-import { RANGES, SETTINGS_LIMITS } from '@/types/limits';
+import { MAX_QUOTE_NUMBER, SETTINGS_LIMITS } from '@/types/limits';
 import type { Tables } from '@/types/repository';
 import type {
   PlannedJob,
@@ -113,8 +113,7 @@ export function getLastQuoteNumber(file: BackupFile): number {
   for (const { job } of file.jobs) {
     for (const quote of job.quotes) lastNumber = Math.max(lastNumber, quote.number);
   }
-  // The next number must fit the settings. The last one of the range is never issued.
-  return Math.min(lastNumber, RANGES.quoteNumber.max - 1);
+  return Math.min(lastNumber, MAX_QUOTE_NUMBER);
 }
 
 export function mergeLastRevisions(

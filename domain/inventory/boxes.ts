@@ -1,4 +1,5 @@
 import { BOX_SIZES, type BoxCounts, type BoxSize } from '@/types/room';
+import { formatCount } from '@/utils/formatCount';
 
 export const BOX_COUNT_FIELDS: Record<BoxSize, keyof BoxCounts> = {
   small: 'boxesSmall',
@@ -14,4 +15,8 @@ export const BOX_LABELS: Record<BoxSize, string> = {
 
 export function countBoxes(boxCounts: BoxCounts): number {
   return BOX_SIZES.reduce((boxCount, size) => boxCount + boxCounts[BOX_COUNT_FIELDS[size]], 0);
+}
+
+export function formatBoxCount(boxCount: number): string {
+  return formatCount(boxCount, 'box', 'boxes');
 }

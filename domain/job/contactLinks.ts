@@ -2,6 +2,8 @@ import * as z from 'zod/mini';
 
 import { convertDigitsToAscii } from '@/utils/parseDecimal';
 
+export const INVALID_EMAIL_MESSAGE = 'An e-mail address looks like name@example.com';
+
 const emailSchema = z.email({ pattern: z.regexes.unicodeEmail });
 
 /** A slash within the first 6 digits follows an area code. A later one starts a second number. */

@@ -1,4 +1,4 @@
-import { countBoxes } from '@/domain/inventory/boxes';
+import { countBoxes, formatBoxCount } from '@/domain/inventory/boxes';
 import { estimateBoxes } from '@/domain/inventory/estimateBoxes';
 import type { Formatter } from '@/utils/createFormatter';
 import { formatCount } from '@/utils/formatCount';
@@ -35,7 +35,7 @@ export function describeFinding(finding: Finding, { formatRate }: Formatter): Fi
       return {
         title: `${finding.room.name} has no boxes`,
         message: `A room like this usually needs about ${boxCount}.`,
-        fixLabel: `Add ${formatCount(boxCount, 'box', 'boxes')}`,
+        fixLabel: `Add ${formatBoxCount(boxCount)}`,
       };
     }
     case 'uncheckedItems': {

@@ -1,6 +1,7 @@
-import { matchSorter } from 'match-sorter';
+import { rankings } from 'match-sorter';
 
 import { COMMON_CURRENCY_CODES, CURRENCIES, type Currency } from '@/data/currencies';
+import { rankByWords } from '@/utils/rankByWords';
 
 /** The device region can supply a `code` that is newer than the list. It is then its own name. */
 export function getCurrency(code: string): Currency {
@@ -16,15 +17,9 @@ export function searchCurrencies(query: string, currentCode: string): Currency[]
     ...leadingCodes.map(getCurrency),
     ...CURRENCIES.filter(({ code }) => !leadingCodes.includes(code)),
   ];
-  const { WORD_STARTS_WITH } = matchSorter.rankings;
 
-  return (query.match(/\S+/g) ?? []).reduce(
-    (matches, word) =>
-      matchSorter(matches, word, {
-        keys: ['code', 'name', 'keywords'],
-        threshold: WORD_STARTS_WITH,
-        baseSort: (first, second) => first.index - second.index,
-      }),
-    currencies,
-  );
+  return rankByWords(currencies, query.match(/\S+/g) ?? [], {
+    keys: ['code', 'name', 'keywords'],
+    threshold: rankings.WORD_STARTS_WITH,
+  });
 }

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { PhoneTables } from '@/domain/backup/mergeTables';
-import { canAddJob, getAccess } from '@/domain/entitlement/getAccess';
+import { canAddJob } from '@/domain/entitlement/getAccess';
 import { createDefaultSettings } from '@/domain/settings/createDefaultSettings';
 import type { RestorePlan } from '@/types/restore';
 import type { DeviceLocale } from '@/types/services';
 
 import type { RootState } from '../types';
 import { selectJobCount } from './jobs';
-import { selectBoxSizes, selectEntitlement, selectRateCards, selectSettings } from './tables';
+import { selectAccess, selectBoxSizes, selectRateCards, selectSettings } from './tables';
 
 export const selectPhoneTables = createSelector(
   [selectSettings, selectRateCards, selectBoxSizes, (_state, locale: DeviceLocale) => locale],
@@ -23,5 +23,5 @@ export const selectPhoneTables = createSelector(
 /** A shared job that is new to the phone counts against the free limit. A backup never does. */
 export function selectIsImportBlocked(state: RootState, plan: RestorePlan, now: Date): boolean {
   const isNewJob = plan.file.kind === 'job' && plan.jobs[0]?.outcome === 'add';
-  return isNewJob && !canAddJob(getAccess(selectEntitlement(state), now), selectJobCount(state));
+  return isNewJob && !canAddJob(selectAccess(state, now), selectJobCount(state));
 }

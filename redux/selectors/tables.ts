@@ -1,4 +1,5 @@
 import { EXAMPLE_RATE_CARD } from '@/data/defaults';
+import { getAccess, type Access } from '@/domain/entitlement/getAccess';
 import { findRateCard } from '@/domain/pricing/findRateCard';
 import type { Entitlement } from '@/types/billing';
 import type { RateCard } from '@/types/price';
@@ -17,6 +18,10 @@ export function selectBoxSizes(state: RootState): BoxSizes {
 
 export function selectEntitlement(state: RootState): Entitlement {
   return state.tables.entitlement;
+}
+
+export function selectAccess(state: RootState, now: Date): Access {
+  return getAccess(selectEntitlement(state), now);
 }
 
 export function selectRateCards(state: RootState): RateCard[] {

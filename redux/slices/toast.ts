@@ -28,3 +28,7 @@ export const toastSlice = createSlice({
 
 export const { showToast, dismissToast } = toastSlice.actions;
 export const { selectToast } = toastSlice.selectors;
+
+export function showErrorToast(message: string): ReturnType<typeof showToast> {
+  return showToast({ message, tone: 'error' });
+}

@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 
-import { getAccess } from '@/domain/entitlement/getAccess';
+import { selectAccess } from '@/redux/selectors/tables';
 import {
   BillingError,
   type BillingFailure,
@@ -79,7 +79,7 @@ export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
     const failure = await settleRequest(dispatch(queryEntitlement('restore')));
     if (failure) return failure;
 
-    const { isPro } = getAccess(selectEntitlement(getState()), clock.getNow());
+    const { isPro } = selectAccess(getState(), clock.getNow());
     return isPro ? 'restored' : 'nothingToRestore';
   };
 }

@@ -1,3 +1,4 @@
+import { showErrorToast } from '@/redux/slices/toast';
 import type { AppFile } from '@/types/files';
 
 import { showToast } from '../slices/toast';
@@ -20,7 +21,7 @@ export function deliverFile(file: AppFile, method: DeliveryMethod): AppThunk<Pro
       dispatch(showToast({ message: `Saved ${file.name}`, tone: 'success' }));
       return true;
     } catch {
-      dispatch(showToast({ message: `Could not ${method} the file, try again`, tone: 'error' }));
+      dispatch(showErrorToast(`Could not ${method} the file, try again`));
       return false;
     }
   };

@@ -2,8 +2,9 @@ import { renderCrewSheetHtml } from '@/domain/documents/renderCrewSheetHtml';
 import type { Branding } from '@/domain/documents/renderDocument';
 import { renderQuoteHtml } from '@/domain/documents/renderQuoteHtml';
 import { renderStorageInventoryHtml } from '@/domain/documents/renderStorageInventoryHtml';
-import { getAccess } from '@/domain/entitlement/getAccess';
 import { getQuoteFileName } from '@/domain/quote/quoteNumber';
+import { selectAccess } from '@/redux/selectors/tables';
+import { showErrorToast } from '@/redux/slices/toast';
 import type { PdfRequest, PdfViewerProps } from '@/types/files';
 import type { QuoteReference } from '@/types/job';
 import type { RouteParameters } from '@/types/navigation';
@@ -16,8 +17,7 @@ import {
   selectSignatureLoadStatus,
   selectSnapshot,
 } from '../selectors/quoteDocuments';
-import { selectBoxSizes, selectEntitlement, selectSettings } from '../selectors/tables';
-import { showToast } from '../slices/toast';
+import { selectBoxSizes, selectSettings } from '../selectors/tables';
 import type { AppThunk } from '../types';
 import { openJob } from './jobs';
 import { confirmQuoteStored, loadQuote } from './quoteDocuments';
@@ -29,7 +29,7 @@ const JOB_DOCUMENTS = {
 
 function loadBranding(): AppThunk<Promise<Branding>> {
   return async (_dispatch, getState, { clock, files }) => {
-    const access = getAccess(selectEntitlement(getState()), clock.getNow());
+    const access = selectAccess(getState(), clock.getNow());
     const { logoFileName } = selectSettings(getState());
     return {
       logoBase64: access.printsLogo && logoFileName ? await files.readLogo(logoFileName) : null,
@@ -63,7 +63,7 @@ export function renderQuotePdf(reference: QuoteReference): AppThunk<Promise<PdfV
 
     if (selectSignatureLoadStatus(getState(), reference) === 'unreadable') {
       const message = 'The signature could not be read, so this copy is unsigned.';
-      dispatch(showToast({ message, tone: 'error' }));
+      dispatch(showErrorToast(message));
     }
     const signature = selectSignature(getState(), reference) ?? null;
     const html = renderQuoteHtml(snapshot, signature, await dispatch(loadBranding()));

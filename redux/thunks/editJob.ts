@@ -3,11 +3,11 @@ import { createNextState } from '@reduxjs/toolkit';
 import { pruneTicks } from '@/domain/inventory/checklistRows';
 import { checkJobFields } from '@/domain/job/checkJobFields';
 import { checkJobLimits } from '@/domain/job/checkJobLimits';
+import { showErrorToast } from '@/redux/slices/toast';
 import type { Job } from '@/types/job';
 
 import { selectJob } from '../selectors/jobs';
 import { setJob } from '../slices/jobs';
-import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 
 /** Validates, stamps and saves `job`. Returns false, with an error toast, when it is refused. */
@@ -15,7 +15,7 @@ export function commitJob(job: Job, previousJob?: Job): AppThunk<boolean> {
   return (dispatch, _getState, { clock, launchId }) => {
     const message = checkJobFields(job, previousJob) ?? checkJobLimits(job, previousJob);
     if (message) {
-      dispatch(showToast({ message, tone: 'error' }));
+      dispatch(showErrorToast(message));
       return false;
     }
 

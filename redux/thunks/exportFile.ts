@@ -1,6 +1,6 @@
+import { showErrorToast } from '@/redux/slices/toast';
 import type { AppFile } from '@/types/files';
 
-import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 
 /** Writes a JSON file to the cache. Resolves to null, with an error toast, on failure. */
@@ -13,7 +13,7 @@ export function writeExportFile(
       return await files.writeJsonFile(fileName, chunks);
     } catch {
       const message = 'Could not create the file. Free up some space and try again.';
-      dispatch(showToast({ message, tone: 'error' }));
+      dispatch(showErrorToast(message));
       return null;
     }
   };

@@ -1,10 +1,11 @@
-import { canAddJob, getAccess } from '@/domain/entitlement/getAccess';
+import { canAddJob } from '@/domain/entitlement/getAccess';
 import { copyJob } from '@/domain/job/copyJob';
 import { createJob } from '@/domain/job/createJob';
+import { selectAccess } from '@/redux/selectors/tables';
 import type { Job, JobDetails } from '@/types/job';
 
 import { selectJob, selectJobCount } from '../selectors/jobs';
-import { selectDefaultRateCard, selectEntitlement } from '../selectors/tables';
+import { selectDefaultRateCard } from '../selectors/tables';
 import type { AppThunk } from '../types';
 import { editJob } from './editJob';
 import { addJob } from './jobs';
@@ -13,7 +14,7 @@ type NewJobResult = { status: 'added'; jobId: string } | { status: 'limitReached
 
 function addJobWithinLimit(job: Job): AppThunk<NewJobResult> {
   return (dispatch, getState, { clock }) => {
-    const access = getAccess(selectEntitlement(getState()), clock.getNow());
+    const access = selectAccess(getState(), clock.getNow());
     if (!canAddJob(access, selectJobCount(getState()))) return { status: 'limitReached' };
     return dispatch(addJob(job)) ? { status: 'added', jobId: job.id } : { status: 'refused' };
   };

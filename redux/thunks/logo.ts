@@ -1,6 +1,7 @@
+import { showErrorToast } from '@/redux/slices/toast';
+
 import { selectSettings } from '../selectors/tables';
 import { updateSettings } from '../slices/tables';
-import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 import { retrySaves } from './saves';
 
@@ -11,7 +12,7 @@ function replaceLogoFileName(logoFileName: string | null): AppThunk<Promise<void
     dispatch(updateSettings({ logoFileName }));
     if (!previousFileName || !(await dispatch(retrySaves()))) return;
     // A failed deletion leaves an unreferenced file, which the user cannot act on.
-    await files.deleteLogo(previousFileName).catch(() => {});
+    await files.deleteLogo(previousFileName).catch(() => undefined);
   };
 }
 
@@ -25,7 +26,7 @@ export function pickLogo(): AppThunk<Promise<void>> {
       await files.writeLogo(fileName, pngBase64);
     } catch {
       const message = 'Could not add that picture. Try again or choose another.';
-      dispatch(showToast({ message, tone: 'error' }));
+      dispatch(showErrorToast(message));
       return;
     }
     await dispatch(replaceLogoFileName(fileName));

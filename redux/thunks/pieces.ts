@@ -1,4 +1,5 @@
 import { getPieceFields, getPieceRows, hasSameNameAndSize } from '@/domain/catalogue/pieceRows';
+import { showErrorToast } from '@/redux/slices/toast';
 import type { Piece } from '@/types/item';
 import type { RoomReference } from '@/types/job';
 import { SETTINGS_LIMITS } from '@/types/limits';
@@ -6,7 +7,6 @@ import { SETTINGS_LIMITS } from '@/types/limits';
 import { selectRoom } from '../selectors/jobs';
 import { selectSettings } from '../selectors/tables';
 import { updateSettings } from '../slices/tables';
-import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 import { addItem, deleteItem, updateItem } from './items';
 import { editRoom } from './rooms';
@@ -60,7 +60,7 @@ export function keepCustomPiece(fields: Omit<Piece, 'id'>): AppThunk<string | nu
 
     if (customPieces.length >= SETTINGS_LIMITS.customPieceCount) {
       const message = `Your catalogue can have up to ${SETTINGS_LIMITS.customPieceCount} items.`;
-      dispatch(showToast({ message, tone: 'error' }));
+      dispatch(showErrorToast(message));
       return null;
     }
     const id = createId();

@@ -1,21 +1,18 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { showErrorToast } from '@/redux/slices/toast';
 import type { Job, QuoteIdentity } from '@/types/job';
-import { JOB_LIMITS, RANGES } from '@/types/limits';
+import { JOB_LIMITS, MAX_QUOTE_NUMBER } from '@/types/limits';
 
 import { selectAreTablesReadable } from '../selectors/storage';
 import { selectNextQuoteNumber } from '../selectors/tables';
 import { setLastQuoteNumber, setLastRevision } from '../slices/tables';
-import { showToast } from '../slices/toast';
 import type { AppThunk } from '../types';
 import { reportSaveFailure, retrySaves } from './saves';
 
-/** The number after it must still fit in `settings.nextQuoteNumber`. */
-const MAX_QUOTE_NUMBER = RANGES.quoteNumber.max - 1;
-
 function refuseQuote(message: string): AppThunk<null> {
   return (dispatch) => {
-    dispatch(showToast({ message, tone: 'error' }));
+    dispatch(showErrorToast(message));
     return null;
   };
 }

@@ -1,24 +1,15 @@
-import { canEditRateCard, getAccess, type Access } from '@/domain/entitlement/getAccess';
+import { canEditRateCard } from '@/domain/entitlement/getAccess';
+import { selectAccess } from '@/redux/selectors/tables';
 import { MAX_LENGTHS } from '@/types/limits';
 import type { RateCard } from '@/types/price';
 import { createUniqueName } from '@/utils/createUniqueName';
 
-import {
-  selectDefaultRateCard,
-  selectEntitlement,
-  selectRateCard,
-  selectRateCards,
-} from '../selectors/tables';
+import { selectDefaultRateCard, selectRateCard, selectRateCards } from '../selectors/tables';
 import { setRateCards } from '../slices/tables';
 import type { AppThunk } from '../types';
 import { createEntryId } from './settings';
 
 export type RateCardChanges = Partial<Omit<RateCard, 'id' | 'isDefault' | 'replacedCardIds'>>;
-
-function getCurrentAccess(): AppThunk<Access> {
-  return (_dispatch, getState, { clock }) =>
-    getAccess(selectEntitlement(getState()), clock.getNow());
-}
 
 function mapRateCards(mapCard: (card: RateCard) => RateCard): AppThunk {
   return (dispatch, getState) => {
@@ -26,15 +17,10 @@ function mapRateCards(mapCard: (card: RateCard) => RateCard): AppThunk {
   };
 }
 
-/** Accepts the example rates as the owner's own, on every card that still has them. */
-export function confirmExampleRates(): AppThunk {
-  return mapRateCards((card) => ({ ...card, isExample: false }));
-}
-
 /** Leaves a read-only card unchanged. */
 export function updateRateCard(rateCardId: string, changes: RateCardChanges): AppThunk {
-  return (dispatch) => {
-    const access = dispatch(getCurrentAccess());
+  return (dispatch, getState, { clock }) => {
+    const access = selectAccess(getState(), clock.getNow());
     dispatch(
       mapRateCards((card) =>
         card.id === rateCardId && canEditRateCard(access, card) ? { ...card, ...changes } : card,
@@ -44,8 +30,8 @@ export function updateRateCard(rateCardId: string, changes: RateCardChanges): Ap
 }
 
 function addCopy(source: RateCard, baseName: string): AppThunk<string | null> {
-  return (dispatch, getState) => {
-    if (!dispatch(getCurrentAccess()).canManageRateCards) return null;
+  return (dispatch, getState, { clock }) => {
+    if (!selectAccess(getState(), clock.getNow()).canManageRateCards) return null;
     const id = dispatch(createEntryId('rateCards'));
     if (!id) return null;
 
@@ -73,8 +59,8 @@ export function duplicateRateCard(rateCardId: string): AppThunk<string | null> {
 
 /** New jobs start on the default card. Existing jobs keep theirs. */
 export function setDefaultRateCard(rateCardId: string): AppThunk {
-  return (dispatch, getState) => {
-    if (!dispatch(getCurrentAccess()).canManageRateCards) return;
+  return (dispatch, getState, { clock }) => {
+    if (!selectAccess(getState(), clock.getNow()).canManageRateCards) return;
     const { id } = selectRateCard(getState(), rateCardId);
     dispatch(mapRateCards((card) => ({ ...card, isDefault: card.id === id })));
   };
@@ -82,10 +68,10 @@ export function setDefaultRateCard(rateCardId: string): AppThunk {
 
 /** Deletes a card other than the default. Its jobs move to the card that is the default now. */
 export function deleteRateCard(rateCardId: string): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { clock }) => {
     const deletedCard = selectRateCard(getState(), rateCardId);
     const defaultCard = selectDefaultRateCard(getState());
-    const isAllowed = dispatch(getCurrentAccess()).canManageRateCards;
+    const isAllowed = selectAccess(getState(), clock.getNow()).canManageRateCards;
     if (!isAllowed || deletedCard.id !== rateCardId || deletedCard === defaultCard) return;
 
     const replacedCardIds = [

@@ -1,5 +1,8 @@
-import { showToast } from '../slices/toast';
+import { showErrorToast } from '@/redux/slices/toast';
+
 import type { AppThunk } from '../types';
+
+export const SAVE_FAILURE_MESSAGE = 'Could not save, try again';
 
 /** Retries the failed writes and waits for all pending ones. Resolves to true when all are stored. */
 export function retrySaves(): AppThunk<Promise<boolean>> {
@@ -8,7 +11,7 @@ export function retrySaves(): AppThunk<Promise<boolean>> {
 
 export function reportSaveFailure(): AppThunk {
   return (dispatch) => {
-    dispatch(showToast({ message: 'Could not save, try again', tone: 'error' }));
+    dispatch(showErrorToast(SAVE_FAILURE_MESSAGE));
   };
 }
 

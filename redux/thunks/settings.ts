@@ -1,9 +1,9 @@
+import { showErrorToast } from '@/redux/slices/toast';
 import { SETTINGS_LIMITS } from '@/types/limits';
 import type { SavedCharge, Vehicle } from '@/types/settings';
 
 import { selectNextQuoteNumber, selectRateCards, selectSettings } from '../selectors/tables';
 import { updateSettings } from '../slices/tables';
-import { showToast } from '../slices/toast';
 import type { AppThunk, RootState } from '../types';
 
 const LIMITED_LISTS = {
@@ -31,7 +31,7 @@ export function createEntryId(listName: keyof typeof LIMITED_LISTS): AppThunk<st
     if (selectEntries(getState()).length < maxCount) return createId();
 
     const message = `You can keep up to ${maxCount} ${noun}. Delete one first.`;
-    dispatch(showToast({ message, tone: 'error' }));
+    dispatch(showErrorToast(message));
     return null;
   };
 }

@@ -1,21 +1,17 @@
 import { getJobFileName } from '@/domain/backup/fileNames';
 import { addOmissions, describeOmissions, NO_OMISSIONS } from '@/domain/backup/omissions';
 import { serializeBundle, serializeFile } from '@/domain/backup/serializeFile';
+import { showErrorToast } from '@/redux/slices/toast';
 import { FILE_FORMAT, type FileHeader } from '@/types/backup';
 import type { Job } from '@/types/job';
 import { SCHEMA_VERSION } from '@/types/primitives';
 import { printedSettingsSchema } from '@/types/settings';
 
 import { selectBoxSizes, selectRateCard, selectSettings } from '../selectors/tables';
-import { showToast } from '../slices/toast';
 import type { AppThunk, RootState } from '../types';
 import { deliverFile } from './deliverFile';
 import { writeExportFile } from './exportFile';
 import { readJobBundle } from './jobBundles';
-
-function showError(message: string): ReturnType<typeof showToast> {
-  return showToast({ message, tone: 'error' });
-}
 
 function buildJobHeader(state: RootState, job: Job, now: Date): FileHeader {
   return {
@@ -41,7 +37,7 @@ export function shareJobFile(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const result = await dispatch(readJobBundle(jobId));
     if (result.status !== 'found') {
-      dispatch(showError('This job could not be read.'));
+      dispatch(showErrorToast('This job could not be read.'));
       return;
     }
 
@@ -52,7 +48,7 @@ export function shareJobFile(jobId: string): AppThunk<Promise<void>> {
 
     const omitted = describeOmissions(addOmissions(NO_OMISSIONS, result.value));
     if (isDelivered && omitted) {
-      dispatch(showError(`The file leaves out ${omitted} that could not be read.`));
+      dispatch(showErrorToast(`The file leaves out ${omitted} that could not be read.`));
     }
   };
 }
@@ -61,7 +57,8 @@ export function shareJobFile(jobId: string): AppThunk<Promise<void>> {
 export function shareUnreadableJob(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository }) => {
     const text = await repository.readRawJob(jobId);
-    if (text === null) dispatch(showError('The device could not read this job from its storage.'));
+    if (text === null)
+      dispatch(showErrorToast('The device could not read this job from its storage.'));
     else await dispatch(shareText(getJobFileName(`unreadable ${jobId}`), [text]));
   };
 }

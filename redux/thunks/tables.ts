@@ -1,5 +1,5 @@
 import { createDefaultSettings } from '@/domain/settings/createDefaultSettings';
-import { RANGES } from '@/types/limits';
+import { MAX_QUOTE_NUMBER } from '@/types/limits';
 import { TABLE_NAMES, type Tables } from '@/types/repository';
 
 import { selectJobIds, selectJobSummary } from '../selectors/jobs';
@@ -48,7 +48,7 @@ function findHighestQuoteNumber(state: RootState): number {
     (jobId) => selectJobSummary(state, jobId)?.latestQuote?.number ?? 0,
   );
   const highestNumber = Math.max(selectNextQuoteNumber(state) - 1, ...issuedNumbers);
-  return Math.min(highestNumber, RANGES.quoteNumber.max - 1);
+  return Math.min(highestNumber, MAX_QUOTE_NUMBER);
 }
 
 /**

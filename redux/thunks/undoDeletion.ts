@@ -1,3 +1,4 @@
+import { showErrorToast } from '@/redux/slices/toast';
 import type { Deletion } from '@/types/deletion';
 import type { Job } from '@/types/job';
 
@@ -53,7 +54,7 @@ export function undoDeletion(deletion: Deletion): AppThunk {
         ? selectJob(getState(), deletion.jobId)
         : selectRoom(getState(), deletion);
     if (!parent) {
-      dispatch(showToast({ message: 'That can no longer be undone.', tone: 'error' }));
+      dispatch(showErrorToast('That can no longer be undone.'));
       return;
     }
     dispatch(dismissToast());

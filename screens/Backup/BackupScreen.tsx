@@ -18,13 +18,12 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectRateCards, selectSettings } from '@/redux/selectors/tables';
 import type { ScreenProps } from '@/types/navigation';
-import { toCalendarDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
 import { useBackupExport } from './useBackupExport';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
-  const { formatDate } = useFormatter();
+  const { formatTimestamp } = useFormatter();
   const { lastBackupAt } = useAppSelector(selectSettings);
   const jobCount = useAppSelector(selectJobCount);
   const rateCardCount = useAppSelector(selectRateCards).length;
@@ -41,7 +40,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
             Last backup
           </AppText>
           <AppText variant="display" color="onHeader">
-            {lastBackupAt ? formatDate(toCalendarDate(new Date(lastBackupAt)), 'medium') : 'Never'}
+            {lastBackupAt ? formatTimestamp(lastBackupAt, 'medium') : 'Never'}
           </AppText>
         </View>
       </ScreenHeader>

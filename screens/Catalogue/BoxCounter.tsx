@@ -6,9 +6,9 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { createStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/components/theme';
+import { formatBoxCount } from '@/domain/inventory/boxes';
 import { useBoxCounter } from '@/hooks/useRoomCounters';
 import type { RoomReference } from '@/types/job';
-import { formatCount } from '@/utils/formatCount';
 
 /** Offers the box estimate while the room has no boxes, and then adjusts their count. */
 export function BoxCounter({ reference }: { reference: RoomReference }): ReactNode {
@@ -20,7 +20,7 @@ export function BoxCounter({ reference }: { reference: RoomReference }): ReactNo
       <Touchable onPress={onAdd} style={[styles.control, styles.estimate]}>
         <Icon name="package-variant-closed" color="warning" />
         <AppText variant="strong" color="warning">
-          {`Add ${formatCount(estimatedCount, 'box', 'boxes')}`}
+          {`Add ${formatBoxCount(estimatedCount)}`}
         </AppText>
       </Touchable>
     );
@@ -29,7 +29,7 @@ export function BoxCounter({ reference }: { reference: RoomReference }): ReactNo
     <View style={styles.control}>
       <IconButton icon="minus" label="Remove a box" onPress={onRemove} />
       <AppText variant="strong" isNumeric>
-        {formatCount(count, 'box', 'boxes')}
+        {formatBoxCount(count)}
       </AppText>
       <IconButton icon="plus" label="Add a box" onPress={onAdd} />
     </View>

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { TextField } from '@/components/fields/TextField';
 import { SettingsForm } from '@/components/settings/SettingsForm';
-import { isEmailAddress } from '@/domain/job/contactLinks';
+import { INVALID_EMAIL_MESSAGE, isEmailAddress } from '@/domain/job/contactLinks';
 import { useSettings } from '@/hooks/useSettings';
 import { MAX_LENGTHS } from '@/types/limits';
 import type { ScreenProps } from '@/types/navigation';
@@ -51,11 +51,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
             label="E-mail"
             value={settings.companyEmail}
             maxLength={MAX_LENGTHS.name}
-            error={
-              isEmailInvalid && !isTypingEmail
-                ? 'An e-mail address looks like name@example.com'
-                : null
-            }
+            error={isEmailInvalid && !isTypingEmail ? INVALID_EMAIL_MESSAGE : null}
             keyboardType="email-address"
             autoCapitalize="none"
             autoComplete="email"

@@ -14,7 +14,7 @@ import { SwitchRow } from '@/components/fields/Switch';
 import { calculateItemVolume } from '@/domain/inventory/volume';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRoom } from '@/redux/selectors/jobs';
-import { showToast } from '@/redux/slices/toast';
+import { showErrorToast, showToast } from '@/redux/slices/toast';
 import { addItem } from '@/redux/thunks/items';
 import { keepCustomPiece } from '@/redux/thunks/pieces';
 import type { RoomReference } from '@/types/job';
@@ -53,7 +53,7 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
   function addDraft(): void {
     if (draft.name === '' || !hasDimensions(draft)) {
       setStatus('incomplete');
-      dispatch(showToast({ message: 'Enter a name and a size.', tone: 'error' }));
+      dispatch(showErrorToast('Enter a name and a size.'));
       return;
     }
     const catalogueId = shouldKeep ? dispatch(keepCustomPiece(draft)) : undefined;

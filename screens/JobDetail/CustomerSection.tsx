@@ -11,7 +11,7 @@ import { JOB_STATUSES } from '@/data/jobStatuses';
 import { createEmailUrl, isEmailAddress, parsePhoneNumber } from '@/domain/job/contactLinks';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import { showToast } from '@/redux/slices/toast';
+import { showErrorToast } from '@/redux/slices/toast';
 import type { Job } from '@/types/job';
 import type { Navigation } from '@/types/navigation';
 
@@ -29,9 +29,7 @@ export function CustomerSection({ job }: { job: Job }): ReactNode {
   function openUrl(url: string, purpose: string): void {
     links
       .openUrl(url)
-      .catch(() =>
-        dispatch(showToast({ tone: 'error', message: `No app on this device can ${purpose}` })),
-      );
+      .catch(() => dispatch(showErrorToast(`No app on this device can ${purpose}`)));
   }
 
   return (

@@ -9,12 +9,11 @@ import { useFormatter } from '@/components/format/useFormatter';
 import { formatQuoteTitle } from '@/domain/quote/quoteNumber';
 import type { Job } from '@/types/job';
 import type { Navigation } from '@/types/navigation';
-import { toCalendarDate } from '@/utils/dates';
 
 /** Every issued revision, newest first. */
 export function QuotesSection({ job }: { job: Job }): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatMoney, formatTimestamp } = useFormatter();
   if (job.quotes.length === 0) return null;
 
   return (
@@ -25,7 +24,7 @@ export function QuotesSection({ job }: { job: Job }): ReactNode {
             key={quote.id}
             icon={signedAt ? 'file-sign' : 'file-document-outline'}
             title={formatQuoteTitle(quote)}
-            subtitle={`${signedAt ? 'Signed' : 'Issued'} ${formatDate(toCalendarDate(new Date(signedAt ?? quotedAt)), 'medium')}`}
+            subtitle={`${signedAt ? 'Signed' : 'Issued'} ${formatTimestamp(signedAt ?? quotedAt, 'medium')}`}
             trailing={
               <AppText variant="strong" isNumeric>
                 {formatMoney(quote.total, quote.currency)}

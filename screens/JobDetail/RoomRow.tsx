@@ -10,7 +10,7 @@ import { SwipeToDelete } from '@/components/common/SwipeToDelete';
 import { useFormatter } from '@/components/format/useFormatter';
 import { CONTENT_COLUMN, createStyles } from '@/components/theme';
 import { ROOM_TYPES } from '@/data/roomTypes';
-import { countBoxes } from '@/domain/inventory/boxes';
+import { countBoxes, formatBoxCount } from '@/domain/inventory/boxes';
 import { calculateRoomVolume, countPieces } from '@/domain/inventory/volume';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectBoxSizes } from '@/redux/selectors/tables';
@@ -30,7 +30,7 @@ function describeContents(room: Room): string {
   const boxCount = countBoxes(room);
   const itemCount = countPieces([room]) - boxCount;
   const items = itemCount === 0 ? 'No items' : formatCount(itemCount, 'item');
-  return `${items} · ${boxCount === 0 ? 'no boxes' : formatCount(boxCount, 'box', 'boxes')}`;
+  return `${items} · ${boxCount === 0 ? 'no boxes' : formatBoxCount(boxCount)}`;
 }
 
 export const RoomRow = memo(function RoomRow({

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { TextField } from '@/components/fields/TextField';
-import { isEmailAddress, parsePhoneNumber } from '@/domain/job/contactLinks';
+import { INVALID_EMAIL_MESSAGE, isEmailAddress, parsePhoneNumber } from '@/domain/job/contactLinks';
 import { MAX_LENGTHS } from '@/types/limits';
 
 import type { JobFieldsProps } from './types';
@@ -62,7 +62,7 @@ export function CustomerFields({
           label="E-mail"
           value={job.email}
           maxLength={MAX_LENGTHS.name}
-          error={isEmailInvalid ? 'An e-mail address looks like name@example.com' : null}
+          error={isEmailInvalid ? INVALID_EMAIL_MESSAGE : null}
           keyboardType="email-address"
           autoCapitalize="none"
           autoCorrect={false}

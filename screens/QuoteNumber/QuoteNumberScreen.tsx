@@ -9,11 +9,8 @@ import { formatQuoteNumber } from '@/domain/quote/quoteNumber';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectNextQuoteNumber } from '@/redux/selectors/tables';
 import { raiseNextQuoteNumber } from '@/redux/thunks/settings';
-import { RANGES } from '@/types/limits';
+import { MAX_QUOTE_NUMBER } from '@/types/limits';
 import type { ScreenProps } from '@/types/navigation';
-
-/** Issuing a quote stores the number after it, which must fit the range too. */
-const MAX_QUOTE_NUMBER = RANGES.quoteNumber.max - 1;
 
 /** Unlike other settings, the number is saved only after a confirmation: it cannot be lowered. */
 export function QuoteNumberScreen({ navigation }: ScreenProps<'QuoteNumber'>): ReactNode {

@@ -20,14 +20,17 @@ import { renderQuotePdf } from '@/redux/thunks/documents';
 import type { QuoteSummary } from '@/types/job';
 import type { ScreenProps } from '@/types/navigation';
 import type { Formatter } from '@/utils/createFormatter';
-import { toCalendarDate } from '@/utils/dates';
 
 const UNREADABLE_MESSAGE =
   'This quote could not be read from the device. Try again, or go back and update the quote.';
 
-function describeValidity(quote: QuoteSummary, now: Date, { formatDate }: Formatter): string {
+function describeValidity(
+  quote: QuoteSummary,
+  now: Date,
+  { formatDate, formatTimestamp }: Formatter,
+): string {
   if (quote.signedAt) {
-    return `Signed ${formatDate(toCalendarDate(new Date(quote.signedAt)), 'medium')}`;
+    return `Signed ${formatTimestamp(quote.signedAt, 'medium')}`;
   }
   const validUntil = formatDate(quote.validUntil, 'medium');
   return isQuoteExpired(quote, now) ? `Expired ${validUntil}` : `Valid until ${validUntil}`;

@@ -8,7 +8,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { TextField } from '@/components/fields/TextField';
 import { SettingsForm } from '@/components/settings/SettingsForm';
-import { PAPER_LABELS } from '@/data/paperLabels';
+import { PAPER_LABELS } from '@/data/paper';
 import { formatQuoteNumber } from '@/domain/quote/quoteNumber';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';

@@ -13,7 +13,6 @@ import type { JobOutcome, RestorePlan } from '@/types/restore';
 import { formatCount } from '@/utils/formatCount';
 
 import { countJobs } from './describePlan';
-import { formatTimestamp } from './formatTimestamp';
 
 const PILLS: { outcomes: JobOutcome[]; label: string; tone: Tone }[] = [
   { outcomes: ['conflict'], label: 'to decide', tone: 'warning' },
@@ -29,7 +28,7 @@ interface PlanSummaryProps {
 }
 
 export function PlanSummary({ plan, nextCurrency }: PlanSummaryProps): ReactNode {
-  const { currency } = useFormatter();
+  const { currency, formatTimestamp } = useFormatter();
   const { kind, jobs, exportedAt, settings } = plan.file;
   const omissionsText = describeOmissions(jobs.reduce(addOmissions, NO_OMISSIONS));
 
@@ -43,7 +42,7 @@ export function PlanSummary({ plan, nextCurrency }: PlanSummaryProps): ReactNode
               {kind === 'job' ? 'Shared job' : `Backup of ${formatCount(jobs.length, 'job')}`}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              Made {formatTimestamp(exportedAt)}
+              Made {formatTimestamp(exportedAt, 'mediumWithTime')}
             </AppText>
           </View>
         </View>

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { CardSegment } from '@/components/common/CardSegment';
 import { ListRow } from '@/components/common/ListRow';
+import { useFormatter } from '@/components/format/useFormatter';
 import { getJobTitle } from '@/domain/job/describeJob';
 import { formatQuoteTitle } from '@/domain/quote/quoteNumber';
 import type { IconName } from '@/types/icon';
@@ -9,7 +10,6 @@ import type { ConflictResolution, JobOutcome, PlannedJob } from '@/types/restore
 import { formatCount } from '@/utils/formatCount';
 
 import { ChoiceRow, SOURCE_OPTIONS } from './ChoiceRow';
-import { formatTimestamp } from './formatTimestamp';
 
 const ICONS: Record<JobOutcome, IconName> = {
   add: 'plus',
@@ -37,12 +37,13 @@ export const PlannedJobRow = memo(function PlannedJobRow({
   resolution,
   onResolve,
 }: PlannedJobRowProps): ReactNode {
+  const { formatTimestamp } = useFormatter();
   const { id, rooms, quotes, updatedAt } = bundle.job;
   const rowProps = { icon: ICONS[outcome], title: getJobTitle(bundle.job) };
   const latestQuote = quotes.at(-1);
   const subtitle =
     phoneUpdatedAt && (outcome === 'conflict' || outcome === 'replace')
-      ? `Mine: ${formatTimestamp(phoneUpdatedAt)}\nFile: ${formatTimestamp(updatedAt)}`
+      ? `Mine: ${formatTimestamp(phoneUpdatedAt, 'mediumWithTime')}\nFile: ${formatTimestamp(updatedAt, 'mediumWithTime')}`
       : `${formatCount(rooms.length, 'room')} · ${latestQuote ? formatQuoteTitle(latestQuote) : 'Not quoted'}`;
 
   return (

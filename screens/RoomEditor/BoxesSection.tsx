@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section';
 import { TextButton } from '@/components/common/TextButton';
 import { Stepper } from '@/components/fields/Stepper';
 import { useFormatter } from '@/components/format/useFormatter';
-import { BOX_COUNT_FIELDS, BOX_LABELS } from '@/domain/inventory/boxes';
+import { BOX_COUNT_FIELDS, BOX_LABELS, formatBoxCount } from '@/domain/inventory/boxes';
 import { getBoxRowId } from '@/domain/inventory/checklistRows';
 import { calculateBoxesVolume } from '@/domain/inventory/volume';
 import { useBoxCounter } from '@/hooks/useRoomCounters';
@@ -18,7 +18,6 @@ import { updateRoom } from '@/redux/thunks/rooms';
 import type { RoomReference } from '@/types/job';
 import { RANGES } from '@/types/limits';
 import { BOX_SIZES } from '@/types/room';
-import { formatCount } from '@/utils/formatCount';
 
 export function BoxesSection({ reference }: { reference: RoomReference }): ReactNode {
   const dispatch = useAppDispatch();
@@ -30,8 +29,8 @@ export function BoxesSection({ reference }: { reference: RoomReference }): React
   const restoreTicks = useTickRestore(reference.jobId);
   if (!boxCounts) return null;
 
-  const estimate = formatCount(estimatedCount, 'box', 'boxes');
-  const total = `${formatCount(count, 'box', 'boxes')}, ${formatVolume(calculateBoxesVolume(boxCounts, boxSizes))}. `;
+  const estimate = formatBoxCount(estimatedCount);
+  const total = `${formatBoxCount(count)}, ${formatVolume(calculateBoxesVolume(boxCounts, boxSizes))}. `;
 
   return (
     <Section

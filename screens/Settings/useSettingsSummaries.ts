@@ -1,5 +1,5 @@
 import { useFormatter } from '@/components/format/useFormatter';
-import { PAPER_LABELS } from '@/data/paperLabels';
+import { PAPER_LABELS } from '@/data/paper';
 import { formatQuoteNumber } from '@/domain/quote/quoteNumber';
 import { getCurrency } from '@/domain/settings/currencies';
 import { useAppSelector } from '@/hooks/useStore';
@@ -11,7 +11,6 @@ import {
   selectSettings,
 } from '@/redux/selectors/tables';
 import { BOX_SIZES } from '@/types/room';
-import { toCalendarDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 import { getUnitSymbol } from '@/utils/units';
 
@@ -32,7 +31,7 @@ function describeCount(count: number, noun: string): string {
 
 /** Returns the current value of each Settings row, as its subtitle. */
 export function useSettingsSummaries(): Record<SettingsRow, string> {
-  const { formatDate, formatPercent, formatRate, formatVolume, unitSystem } = useFormatter();
+  const { formatTimestamp, formatPercent, formatRate, formatVolume, unitSystem } = useFormatter();
   const settings = useAppSelector(selectSettings);
   const boxSizes = useAppSelector(selectBoxSizes);
   const defaultCard = useAppSelector(selectDefaultRateCard);
@@ -41,7 +40,6 @@ export function useSettingsSummaries(): Record<SettingsRow, string> {
 
   const rate = `${formatRate(defaultCard.pricePerM3, 'volumeRate')} per ${getUnitSymbol('volume', unitSystem)}`;
   const cardLabel = cardCount > 1 ? formatCount(cardCount, 'card') : defaultCard.name;
-  const backupDate = settings.lastBackupAt && toCalendarDate(new Date(settings.lastBackupAt));
 
   return {
     company: settings.companyName || 'Add your name, address and logo',
@@ -52,6 +50,8 @@ export function useSettingsSummaries(): Record<SettingsRow, string> {
     savedCharges: describeCount(settings.savedCharges.length, 'charge'),
     boxSizes: BOX_SIZES.map((size) => formatVolume(boxSizes[size])).join(' · '),
     vehicles: describeCount(settings.vehicles.length, 'vehicle'),
-    backup: backupDate ? `Last backup ${formatDate(backupDate, 'medium')}` : 'No backup yet',
+    backup: settings.lastBackupAt
+      ? `Last backup ${formatTimestamp(settings.lastBackupAt, 'medium')}`
+      : 'No backup yet',
   };
 }

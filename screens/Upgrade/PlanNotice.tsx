@@ -4,7 +4,6 @@ import { Notice } from '@/components/common/Notice';
 import { useFormatter } from '@/components/format/useFormatter';
 import type { PlanStatus } from '@/domain/entitlement/getPlanStatus';
 import type { UpgradeReason } from '@/types/navigation';
-import { toCalendarDate } from '@/utils/dates';
 
 import { REASON_MESSAGES } from './messages';
 import { CANCELLATION_TEXT } from './plans';
@@ -18,7 +17,7 @@ interface PlanNoticeProps {
 
 /** Explains the current entitlement or, without Pro, the limit that led here. */
 export function PlanNotice({ status, reason }: PlanNoticeProps): ReactNode {
-  const { formatDate } = useFormatter();
+  const { formatTimestamp } = useFormatter();
 
   switch (status.kind) {
     case 'free':
@@ -37,7 +36,7 @@ export function PlanNotice({ status, reason }: PlanNoticeProps): ReactNode {
         <Notice
           icon="wifi-off"
           title="Renewal not confirmed yet"
-          message={`Go online by ${formatDate(toCalendarDate(status.endsAt), 'long')} to keep Pro.`}
+          message={`Go online by ${formatTimestamp(status.endsAt, 'long')} to keep Pro.`}
         />
       );
     case 'subscribed':
@@ -45,7 +44,7 @@ export function PlanNotice({ status, reason }: PlanNoticeProps): ReactNode {
         <Notice
           tone="success"
           icon="check-decagram"
-          title={`Paid until ${formatDate(toCalendarDate(status.expiresAt), 'long')}`}
+          title={`Paid until ${formatTimestamp(status.expiresAt, 'long')}`}
           message={`It renews then, unless you have cancelled. ${CANCELLATION_TEXT}`}
         />
       );

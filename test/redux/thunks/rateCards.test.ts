@@ -5,7 +5,6 @@ import { selectRateCards } from '@/redux/selectors/tables';
 import { selectToast } from '@/redux/slices/toast';
 import {
   addRateCard,
-  confirmExampleRates,
   deleteRateCard,
   duplicateRateCard,
   setDefaultRateCard,
@@ -31,7 +30,7 @@ function launchAsPro(data: StoredData = {}) {
 it('keeps the example rates when they are confirmed', async () => {
   const { store } = await launchStore();
 
-  store.dispatch(confirmExampleRates());
+  store.dispatch(updateRateCard(EXAMPLE_RATE_CARD.id, { isExample: false }));
 
   expect(selectRateCards(store.getState())).toEqual([{ ...EXAMPLE_RATE_CARD, isExample: false }]);
 });
