@@ -6,8 +6,6 @@ import { openQuote } from '../support/openQuote';
 import { readHtmlText } from '../support/readHtmlText';
 import { openJob, press, renderApp, typeText } from '../support/renderApp';
 
-afterEach(() => jest.restoreAllMocks());
-
 it('check 6: 20 m³, 10 km and two floors cost 660.00, and 792.00 with tax', async () => {
   await renderApp({
     jobs: [buildJobOfVolume(20, { distanceKm: 10, originFloor: 2 })],

@@ -35,7 +35,7 @@ describe('start-up', () => {
 
 describe('render error', () => {
   it('shows a recovery screen that leads back to Jobs', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'error').mockImplementation(() => {});
     function BrokenViewer(): never {
       throw new Error('PdfViewer failed to render');
     }
@@ -46,7 +46,6 @@ describe('render error', () => {
     await press('Back to jobs');
 
     expect(screen.getByRole('button', { name: /^Lena Hartmann/ })).toBeOnTheScreen();
-    consoleError.mockRestore();
   });
 });
 

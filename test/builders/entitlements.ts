@@ -1,14 +1,14 @@
 import { FakeBilling, NO_PURCHASE, type FakeStoreState } from '@/dev/FakeBilling';
 import type { Entitlement } from '@/types/billing';
 
-import { TEST_NOW } from '.';
+import { TEST_NOW, toTimestamp } from '.';
 
 /** Returns a monthly subscription that is active at `TEST_NOW`. */
 export function buildSubscription(overrides: Partial<Entitlement> = {}): Entitlement {
   return {
     isPro: true,
     product: 'monthly',
-    expiresAt: '2027-02-11T10:00:00.000Z',
+    expiresAt: toTimestamp('2027-02-11T10:00'),
     lastCheckedAt: TEST_NOW,
     ...overrides,
   };

@@ -6,7 +6,12 @@ import type { RateCard } from '@/types/price';
 import type { Room } from '@/types/room';
 import type { Settings } from '@/types/settings';
 
-export const TEST_NOW = '2027-01-11T10:00:00.000Z';
+/** Returns the UTC timestamp of `localTime`, so that its calendar date is the same in every zone. */
+export function toTimestamp(localTime: string) {
+  return new Date(localTime).toISOString();
+}
+
+export const TEST_NOW = toTimestamp('2027-01-11T10:00');
 
 export const LIFETIME_ENTITLEMENT: Entitlement = {
   isPro: true,
@@ -20,6 +25,12 @@ let idCount = 0;
 function createId(prefix: string) {
   idCount += 1;
   return `${prefix}-${String(idCount).padStart(8, '0')}`;
+}
+
+/** Returns a unique, deterministic id in the format of a UUID. */
+export function createUuid() {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
 }
 
 /** Returns an item of exactly 1 m³. */

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { createLaunchId } from '@/domain/backup/versionVectors';
 import { getChecklistRows } from '@/domain/inventory/checklistRows';
 import { measureJobBytes } from '@/domain/job/checkJobLimits';
@@ -10,7 +8,14 @@ import { editJob } from '@/redux/thunks/editJob';
 import { addJob } from '@/redux/thunks/jobs';
 import { issueQuote } from '@/redux/thunks/quotes';
 import { retrySaves } from '@/redux/thunks/saves';
-import { buildItem, buildJob, buildRoom, buildSettings, TEST_NOW } from '@/test/builders';
+import {
+  buildItem,
+  buildJob,
+  buildRoom,
+  buildSettings,
+  createUuid,
+  TEST_NOW,
+} from '@/test/builders';
 import { buildJobAtEveryLimit } from '@/test/builders/largeJobs';
 import { buildIssuedQuote } from '@/test/builders/quotes';
 import { launchStore } from '@/test/support/launchStore';
@@ -90,7 +95,7 @@ describe('a job at every limit with the most revisions', () => {
   const [firstQuote] = buildIssuedQuote(buildJob()).job.quotes;
   const quotes = Array.from({ length: JOB_LIMITS.revisionCount }, (_, index) => ({
     ...firstQuote!,
-    id: randomUUID(),
+    id: createUuid(),
     number: RANGES.quoteNumber.max,
     revision: index + 1,
     total: 123_456_789.12,
@@ -105,7 +110,7 @@ describe('a job at every limit with the most revisions', () => {
   });
 
   it('saves a tick for each unit after it was edited in 1,000 launches', async () => {
-    const launchIds = Array.from({ length: 1000 }, () => createLaunchId(randomUUID()));
+    const launchIds = Array.from({ length: 1000 }, () => createLaunchId(createUuid()));
     const versionVector = Object.fromEntries(launchIds.map((launchId) => [launchId, 9999]));
     const { store } = await launchStore({ jobs: [{ ...job, quotes, versionVector }] });
 
@@ -120,7 +125,7 @@ it('quotes a job at every limit with the largest settings', async () => {
   const name = '\u0001'.repeat(MAX_LENGTHS.name);
   const notes = '\u0001'.repeat(MAX_LENGTHS.notes);
   const customPieces = Array.from({ length: SETTINGS_LIMITS.customPieceCount }, () =>
-    buildItem({ id: randomUUID(), name }),
+    buildItem({ id: createUuid(), name }),
   );
   const settings = buildSettings({ terms: notes, footerNote: notes, customPieces });
   const { store } = await launchStore({ jobs: [job], settings });

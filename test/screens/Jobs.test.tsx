@@ -41,7 +41,7 @@ describe('job card', () => {
     const { job, snapshot } = buildIssuedQuote(buildJob({ rooms: ROOMS }));
     const app = await renderApp({ jobs: [job], snapshots: [snapshot] });
 
-    app.clock.now = new Date('2027-03-01T10:00:00Z');
+    app.clock.now = new Date('2027-03-01T10:00');
     await app.restartApp();
 
     expect(screen.getByText('Expired')).toBeOnTheScreen();

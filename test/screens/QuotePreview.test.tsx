@@ -87,7 +87,7 @@ describe('Quote Preview', () => {
   it('renders the same document for an unchanged job on a later day', async () => {
     const app = await renderDraft();
     await openQuote();
-    app.clock.now = new Date('2027-01-20T10:00:00Z');
+    app.clock.now = new Date('2027-01-20T10:00');
     await app.restartApp();
 
     await openQuote();
@@ -122,7 +122,7 @@ describe('Quote Preview', () => {
 
   it('says when the quote has expired', async () => {
     const app = await renderQuoted();
-    app.clock.now = new Date('2027-03-01T10:00:00Z');
+    app.clock.now = new Date('2027-03-01T10:00');
     await openJob();
 
     await press('View quote');

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeStoreState } from '@/dev/FakeBilling';
 import type { Entitlement } from '@/types/billing';
 
-import { buildJob, LIFETIME_ENTITLEMENT } from '../builders';
+import { buildJob, LIFETIME_ENTITLEMENT, toTimestamp } from '../builders';
 import { buildBilling, buildSubscription } from '../builders/entitlements';
 import {
   advanceTime,
@@ -14,7 +14,7 @@ import {
   renderApp,
 } from '../support/renderApp';
 
-const LAPSED_SUBSCRIPTION = buildSubscription({ expiresAt: '2027-01-01T10:00:00.000Z' });
+const LAPSED_SUBSCRIPTION = buildSubscription({ expiresAt: toTimestamp('2027-01-01T10:00') });
 
 function renderAtJobLimit(storeState: Partial<FakeStoreState> = {}, entitlement?: Entitlement) {
   const jobs = [buildJob(), buildJob({ customerName: 'Tom Reilly' })];
@@ -150,7 +150,7 @@ describe('current plan', () => {
   });
 
   it('shows the end of the grace period', async () => {
-    await openUpgradeAsPro(buildSubscription({ expiresAt: '2027-01-10T10:00:00.000Z' }));
+    await openUpgradeAsPro(buildSubscription({ expiresAt: toTimestamp('2027-01-10T10:00') }));
 
     expect(screen.getByText('Go online by 13 January 2027 to keep Pro.')).toBeOnTheScreen();
   });
@@ -182,8 +182,8 @@ describe('refresh and lapse', () => {
   });
 
   it.each([
-    ['2027-02-14T10:00:00.000Z', 'New job'],
-    ['2027-02-14T10:00:00.001Z', 'Roomtally Pro'],
+    ['2027-02-14T10:00:00.000', 'New job'],
+    ['2027-02-14T10:00:00.001', 'Roomtally Pro'],
   ])('offline at %s, New job opens "%s"', async (now, expectedHeading) => {
     const { clock } = await renderAtJobLimit({ outcome: 'offline' }, buildSubscription());
     clock.now = new Date(now);

@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 // Each package with native code is replaced by the mock that it ships.
@@ -29,3 +30,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Toasts, timeouts and animations advance only when a test advances them.
 beforeEach(() => jest.useFakeTimers());
+
+// A console error or warning, such as React's act() warning, fails the test that causes it.
+const consoleMessages: string[] = [];
+
+function recordConsoleMessage(...values: unknown[]) {
+  consoleMessages.push(format(...values));
+}
+
+function expectNoConsoleMessages() {
+  expect(consoleMessages.splice(0)).toEqual([]);
+}
+
+console.error = recordConsoleMessage;
+console.warn = recordConsoleMessage;
+afterEach(expectNoConsoleMessages);
+afterAll(expectNoConsoleMessages);
+afterEach(() => jest.restoreAllMocks());

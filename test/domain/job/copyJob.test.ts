@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { copyJob } from '@/domain/job/copyJob';
 
-import { buildItem, buildJob, buildRoom, TEST_NOW } from '../../builders';
+import { buildItem, buildJob, buildRoom, createUuid, TEST_NOW } from '../../builders';
 import { buildIssuedQuote } from '../../builders/quotes';
 
 describe('copyJob', () => {
@@ -10,7 +8,7 @@ describe('copyJob', () => {
   const { job } = buildIssuedQuote(
     buildJob({ rooms: [buildRoom({ items: [item] })], ticks: { [item.id]: [[0, 1]] } }),
   );
-  const copy = copyJob(job, new Date(TEST_NOW), randomUUID);
+  const copy = copyJob(job, new Date(TEST_NOW), createUuid);
 
   it('copies the inventory under new ids', () => {
     expect(copy.rooms[0]?.items).toEqual([{ ...item, id: expect.not.stringMatching(item.id) }]);

@@ -100,7 +100,7 @@ describe('issueQuote', () => {
   it('keeps the number and restarts the validity in a later revision', async () => {
     const { store, clock } = await launchWithJob();
     await issueRevision(store);
-    clock.now = new Date('2027-03-01T10:00:00Z');
+    clock.now = new Date('2027-03-01T10:00');
 
     await issueRevision(store);
 
