@@ -9,7 +9,9 @@ import { openJob, press, renderApp, typeText } from '../support/renderApp';
 it('check 6: 20 m³, 10 km and two floors cost 660.00, and 792.00 with tax', async () => {
   await renderApp({
     jobs: [buildJobOfVolume(20, { distanceKm: 10, originFloor: 2 })],
-    rateCards: [buildRateCard({ perKm: 2, stairCarryPerFloorPerM3: 1, taxPct: 20 })],
+    rateCards: [
+      buildRateCard({ pricePerM3: 30, perKm: 2, stairCarryPerFloorPerM3: 1, taxPct: 20 }),
+    ],
   });
 
   await openJob();

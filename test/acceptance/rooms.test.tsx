@@ -11,7 +11,7 @@ it('check 3: without a depth sensor, Add room offers only Manual, with a note', 
   await press('Add room');
 
   expect(screen.getByRole('button', { name: 'Manual' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Scan' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Scan/ })).toBeNull();
   expect(screen.getByText(/Scanning needs the depth/)).toBeOnTheScreen();
 });
 

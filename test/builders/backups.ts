@@ -12,7 +12,8 @@ import { SCHEMA_VERSION } from '@/types/primitives';
 import { printedSettingsSchema, type Settings } from '@/types/settings';
 
 import { buildRateCard, buildSettings, TEST_NOW } from '.';
-import { buildIssuedQuote, buildJobOfVolume, SIGNATURE_DRAWING } from './quotes';
+import { buildSignature } from './quoteDocuments';
+import { buildIssuedQuote, buildJobOfVolume } from './quotes';
 
 export function buildBundle(job: Job): JobBundle {
   return { job, snapshots: [], signatures: [] };
@@ -21,11 +22,10 @@ export function buildBundle(job: Job): JobBundle {
 /** Returns a job of 20 m³ with revision 1 of quote 7, signed. */
 export function buildSignedBundle(overrides: Partial<Job> = {}): JobBundle {
   const { job, snapshot } = buildIssuedQuote(buildJobOfVolume(20, overrides));
-  const signing = { signedAt: TEST_NOW, signedOn: snapshot.issuedOn };
   return {
     job: { ...job, quotes: job.quotes.map((quote) => ({ ...quote, signedAt: TEST_NOW })) },
     snapshots: [snapshot],
-    signatures: [{ ...SIGNATURE_DRAWING, ...signing, jobId: job.id, quoteId: snapshot.id }],
+    signatures: [buildSignature(job, snapshot.id)],
   };
 }
 

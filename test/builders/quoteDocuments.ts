@@ -1,38 +1,17 @@
-import { DEFAULT_BOX_SIZES, DEFAULT_SETTINGS } from '@/data/defaults';
 import type { Job } from '@/types/job';
-import { quoteSnapshotSchema, type QuoteSnapshot, type Signature } from '@/types/quote';
+import type { QuoteSnapshot, Signature } from '@/types/quote';
 
 import { TEST_NOW } from '.';
+import { buildIssuedQuote, SIGNATURE_DRAWING } from './quotes';
 
-/** Returns a valid first revision of `job`, with a price of zero. */
-export function buildSnapshot(job: Job, quoteId = 'quote-1'): QuoteSnapshot {
-  return quoteSnapshotSchema.parse({
-    id: quoteId,
-    jobId: job.id,
-    number: 1,
-    revision: 1,
-    issuedOn: '2027-01-11',
-    validUntil: '2027-02-10',
-    languageTag: 'en-IE',
-    content: {
-      job,
-      rooms: job.rooms,
-      settings: DEFAULT_SETTINGS,
-      boxSizes: DEFAULT_BOX_SIZES,
-      taxPct: 0,
-      price: { lines: [], subtotal: 0, tax: 0, total: 0 },
-    },
-  });
+const QUOTE_ID = 'quote-1';
+
+/** Returns revision 1 of a quote for `job`, with the id `quote-1`. */
+export function buildSnapshot(job: Job): QuoteSnapshot {
+  return { ...buildIssuedQuote(job).snapshot, id: QUOTE_ID };
 }
 
-export function buildSignature(job: Job, quoteId = 'quote-1'): Signature {
-  return {
-    jobId: job.id,
-    quoteId,
-    signedAt: TEST_NOW,
-    signedOn: '2027-01-11',
-    width: 300,
-    height: 100,
-    path: 'M10 10 L90 40',
-  };
+export function buildSignature(job: Job, quoteId = QUOTE_ID): Signature {
+  const dates = { signedAt: TEST_NOW, signedOn: '2027-01-11' };
+  return { ...SIGNATURE_DRAWING, ...dates, jobId: job.id, quoteId };
 }

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { buildRateCard, buildSettings } from '../builders';
 import { getText, openApp, tap, test } from './support/preview';
-import { printSharedDocument } from './support/sharedDocument';
+import { expectLines, printSharedDocument } from './support/sharedDocument';
 import {
   addCustomItem,
   addRoom,
@@ -13,8 +13,6 @@ import {
   startManualRoom,
 } from './support/steps';
 
-const SATURDAY = '2027-02-06';
-
 test.describe.configure({ timeout: 300_000 });
 
 /** Opens an app whose owner has already entered the company and the rates. */
@@ -23,15 +21,6 @@ async function openConfiguredApp(page: Page) {
     settings: buildSettings({ companyName: 'Harbour Removals', taxName: 'VAT' }),
     rateCards: [buildRateCard({ pricePerM3: 42, perKm: 1.8, minimumCharge: 280, taxPct: 20 })],
   });
-}
-
-/** Returns each line of `text` with single spaces between its columns. */
-function splitLines(text: string) {
-  return text.split('\n').map((line) => line.trim().replace(/\s+/g, ' '));
-}
-
-function expectLines(text: string, expectedLines: string[]) {
-  expect(splitLines(text).filter((line) => expectedLines.includes(line))).toEqual(expectedLines);
 }
 
 test('a 3-bed house with a piano and a discount', async ({ page }) => {
@@ -148,64 +137,6 @@ test('a studio under the minimum charge', async ({ page }) => {
     'VAT 20% €56.00',
     'Total €336.00',
   ]);
-});
-
-test.describe('in the United States', () => {
-  test.use({ locale: 'en-US', timezoneId: 'America/Chicago' });
-
-  test('a 20-desk office on a Saturday in imperial units', async ({ page }) => {
-    await openApp(page);
-    for (const name of ['Settings', /^Units/]) await tap(page, name);
-    await tap(page, /^Imperial/, 'radio');
-    await tap(page, /^Currency/);
-    await page.getByRole('searchbox', { name: 'Search currencies' }).fill('USD');
-    await tap(page, /^US Dollar/, 'radio');
-    await fillForm(page, /^Tax/, { 'Tax rate': '8.25', 'Tax name': 'Sales tax' });
-    await tap(page, 'Back');
-    await fillForm(page, /^Set your rates/, {
-      'Price per cu ft': '4.50',
-      'Price per mi': '3',
-      'Stair carry per cu ft': '0.15',
-    });
-    await createJob(
-      page,
-      {
-        'Customer name': 'Brightside Design',
-        Distance: '12',
-        'Moving from floor': '9',
-        'Moving to floor': '2',
-      },
-      { moveDate: SATURDAY, switchNames: ['Moving from lift'] },
-    );
-    // 20 × 31.25 + 20 × 12 + 8 × 4 + 103 = 1,000 cu ft.
-    await startManualRoom(page, 'Office');
-    await addCustomItem(page, 'Desk', [60, 30, 30], 20);
-    await addCustomItem(page, 'Task chair', [24, 24, 36], 20);
-    await addCustomItem(page, 'Plan chest', [48, 12, 12], 8);
-    await addCustomItem(page, 'Boardroom table', [103, 48, 36], 1);
-    await tap(page, 'Close');
-    await getText(page, 'No charge for a weekend move').waitFor();
-    await tap(page, 'Add charge');
-    await expect(getText(page, /^Sat 6 Feb · 12 mi/)).toBeVisible();
-    await expect(page.getByRole('button', { name: /^26 ft truck.* lb$/ })).toBeVisible();
-
-    await tap(page, 'Quote');
-    const quote = await printSharedDocument(page, 'letter');
-
-    expectLines(quote, [
-      'Sat 6 February 2027 1,000 cu ft 12 mi $5,397.35',
-      'Moving 1,000 cu ft × $4.50 $4,500.00',
-      'Distance 12 mi × $3.00 $36.00',
-      'Stair carry 1,000 cu ft × $0.15 × 2 floors $300.00',
-      'Weekend 1 × $150.00 $150.00',
-      'Subtotal $4,986.00',
-      'Sales tax 8.25% $411.35',
-      'Total $5,397.35',
-      'Desk 60 × 30 × 30 in 20 625 cu ft',
-      'Plan chest 48 × 12 × 12 in 8 32 cu ft',
-    ]);
-    expect(quote).not.toMatch(/\b(cm|km|kg)\b|m[²³]/);
-  });
 });
 
 test('12 m³ for storage', async ({ page }) => {

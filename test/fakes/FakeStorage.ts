@@ -15,7 +15,7 @@ const MAX_INLINE_LENGTH = 1024;
 export const FAULTS = ['reject', 'rejectAfter', 'kill', 'killAfter'] as const;
 export type Fault = (typeof FAULTS)[number];
 
-export interface StorageOperation {
+interface StorageOperation {
   name: keyof KeyValueStorage;
   keys: readonly string[];
 }

@@ -4,9 +4,7 @@ import { UnavailableBilling } from '@/lib/billing/UnavailableBilling';
 import type { PermissionStatus } from '@/types/scanner';
 import type { DatePickerProps, Services } from '@/types/services';
 
-import { TEST_NOW } from '../builders';
-import { MemoryFiles } from './MemoryFiles';
-import { MemoryRepository } from './MemoryRepository';
+import { createBaseServices } from './createBaseServices';
 
 function TextDatePicker({ date, onSelect }: DatePickerProps) {
   return <TextInput aria-label="Date" value={date} onChangeText={onSelect} />;
@@ -16,24 +14,20 @@ function EmptyPdfViewer() {
   return <View accessible aria-label="PDF pages" />;
 }
 
-let idCount = 0;
-
-/** Every service but the scanner. A test changes the time by assigning `clock.now`. */
+/** Returns a fake of every service but the scanner. */
 export function createTestServices() {
-  const files = new MemoryFiles();
-  const clock = { now: new Date(TEST_NOW), getNow: () => clock.now };
+  const baseServices = createBaseServices();
 
   return {
-    repository: new MemoryRepository(),
+    ...baseServices,
     billing: new UnavailableBilling(),
     cameraPermission: {
       getStatus: jest.fn(async (): Promise<PermissionStatus> => 'granted'),
       request: jest.fn(async (): Promise<PermissionStatus> => 'granted'),
     },
     logoPicker: { pickLogo: jest.fn(async (): Promise<string | null> => null) },
-    files,
-    pdfRenderer: files,
-    sharing: files,
+    pdfRenderer: baseServices.files,
+    sharing: baseServices.files,
     PdfViewer: EmptyPdfViewer,
     datePicker: { presentation: 'inline', Picker: TextDatePicker },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalWarning: jest.fn() },
@@ -42,8 +36,5 @@ export function createTestServices() {
       openUrl: jest.fn(async (_url: string) => {}),
       openAppSettings: jest.fn(async () => {}),
     },
-    locale: { languageTag: 'en-IE', regionCode: 'IE', currencyCode: 'EUR', decimalSeparator: '.' },
-    clock,
-    createId: () => `id-${(idCount += 1)}`,
   } satisfies Omit<Services, 'roomScanner'>;
 }

@@ -15,14 +15,13 @@ import { replaceUnreadableTables } from '@/redux/thunks/tables';
 import { undoDeletion } from '@/redux/thunks/undoDeletion';
 import type { AppThunk } from '@/redux/types';
 import { buildItem, buildRateCard } from '@/test/builders';
+import { SIGNATURE_DRAWING } from '@/test/builders/quotes';
 import type { ItemReference, Job, RoomReference } from '@/types/job';
 
 import type { StorageModel } from './StorageModel';
 
 /** `choice` is a random integer that selects the target and the values of the action. */
 type UserAction = (choice: number, model: StorageModel) => AppThunk<unknown>;
-
-const DRAWING = { width: 300, height: 100, path: 'M10 10 L90 40' };
 
 export function pickElement<Value>(values: readonly Value[], choice: number) {
   return values[choice % values.length];
@@ -107,7 +106,7 @@ export const USER_ACTIONS = {
     })(choice, model),
   signQuote: actOnJob(({ id: jobId, quotes }, choice) => {
     const quote = pickElement(quotes, choice);
-    return quote && signQuote({ jobId, quoteId: quote.id }, DRAWING);
+    return quote && signQuote({ jobId, quoteId: quote.id }, SIGNATURE_DRAWING);
   }),
 
   editSettings: (choice) => (dispatch) =>

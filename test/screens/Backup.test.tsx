@@ -10,7 +10,7 @@ import {
   toStoredData,
 } from '../builders/backups';
 import { MemoryRepository } from '../fakes/MemoryRepository';
-import { flushUpdates, press, renderApp } from '../support/renderApp';
+import { press, pressButtonTwice, renderApp } from '../support/renderApp';
 import type { StoredData } from '../support/seedRepository';
 
 const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
@@ -35,12 +35,6 @@ async function openFile(text: string | null, data: StoredData = {}) {
   return app;
 }
 
-function pressTwice(name: string) {
-  const button = screen.getByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
-}
-
 describe('Backup', () => {
   it('shows the date of the last backup, also after a restart', async () => {
     const app = await openBackup(toStoredData(BUNDLE));
@@ -54,11 +48,19 @@ describe('Backup', () => {
     expect(screen.getByText('11 Jan 2027')).toBeOnTheScreen();
   });
 
-  it('shows progress and shares once for a double tap', async () => {
+  it('shows progress until the file is written', async () => {
     const app = await openBackup(toStoredData(BUNDLE));
-    pressTwice('Share backup');
-    expect(await screen.findByRole('progressbar', { name: 'Making your backup' })).toBeTruthy();
-    await flushUpdates();
+    jest.spyOn(app.files, 'writeJsonFile').mockReturnValue(new Promise(() => {}));
+
+    await press('Share backup');
+
+    expect(screen.getByRole('progressbar', { name: 'Making your backup' })).toBeOnTheScreen();
+  });
+
+  it('shares once for a double tap', async () => {
+    const app = await openBackup(toStoredData(BUNDLE));
+
+    await pressButtonTwice('Share backup');
 
     expect(app.files.sharedFiles).toHaveLength(1);
   });
@@ -95,15 +97,22 @@ describe('Restore', () => {
     expect(app.repository.jobs.size).toBe(0);
   });
 
-  it('restores once for a double tap, and lists the job', async () => {
+  it('restores once for a double tap', async () => {
     const app = await openFile(BACKUP_TEXT);
     const writeJob = jest.spyOn(app.repository, 'writeJob');
-    pressTwice('Restore backup');
-    await flushUpdates();
+
+    await pressButtonTwice('Restore backup');
+
     expect(screen.getByText('1 job added.')).toBeOnTheScreen();
+    expect(writeJob).toHaveBeenCalledTimes(1);
+  });
+
+  it('lists the restored job on Jobs', async () => {
+    await openFile(BACKUP_TEXT);
+
+    await press('Restore backup');
     await press('Go to jobs');
 
-    expect(writeJob).toHaveBeenCalledTimes(1);
     expect(screen.getByRole('button', { name: /^Lena Hartmann/ })).toBeOnTheScreen();
   });
 

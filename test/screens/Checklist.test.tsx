@@ -28,13 +28,21 @@ describe('ticking', () => {
     expect(screen.getByText('0/3 loaded')).toBeOnTheScreen();
   });
 
-  it('removes a tick on the second press, with a haptic for each', async () => {
-    const { haptics } = await openChecklist({ items: [CHAIRS] });
+  it('removes a tick on the second press', async () => {
+    await openChecklist({ items: [CHAIRS] });
 
     await press('Chair, 3 of 4', 'checkbox');
     await press('Chair, 3 of 4', 'checkbox');
 
     expect(queryCheckbox('Chair, 3 of 4')).not.toBeChecked();
+  });
+
+  it('signals a tick and its removal with a haptic each', async () => {
+    const { haptics } = await openChecklist({ items: [CHAIRS] });
+
+    await press('Chair, 3 of 4', 'checkbox');
+    await press('Chair, 3 of 4', 'checkbox');
+
     expect(haptics.signalSelection).toHaveBeenCalledTimes(2);
   });
 

@@ -132,6 +132,7 @@ describe('review card', () => {
 
   it('shows the next finding after a dismissal', async () => {
     await openDetail();
+    expect(screen.getByText('Living room has no boxes')).toBeOnTheScreen();
 
     await press('Dismiss');
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem, buildJob, buildRateCard, buildRoom } from '../builders';
 import { buildIssuedQuote } from '../builders/quotes';
-import { flushUpdates, press, renderApp, typeText } from '../support/renderApp';
+import { flushUpdates, press, pressButtonTwice, renderApp, typeText } from '../support/renderApp';
 
 const ROOMS = [buildRoom({ items: [buildItem({ qty: 20 })] })];
 
@@ -124,10 +124,8 @@ describe('New job', () => {
 
   it('opens one editor on a double tap', async () => {
     await renderApp();
-    const button = screen.getByRole('button', { name: 'New job' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await pressButtonTwice('New job');
     await press('Back');
 
     expect(screen.getByText(/No jobs yet/)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildRateCard, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '../builders';
 import { buildIssuedQuote, buildJobOfVolume, LOGO_BASE64 } from '../builders/quotes';
 import { openQuote } from '../support/openQuote';
 import { readHtmlText } from '../support/readHtmlText';
-import { flushUpdates, openJob, press, renderApp } from '../support/renderApp';
+import { openJob, press, pressButtonTwice, renderApp } from '../support/renderApp';
 import type { StoredData } from '../support/seedRepository';
 
 const { job: QUOTED_JOB, snapshot: SNAPSHOT } = buildIssuedQuote(buildJobOfVolume(20));
@@ -30,11 +30,8 @@ describe('Quote Preview', () => {
   it('shares the PDF once for a double tap', async () => {
     const app = await renderDraft();
     await openQuote();
-    const button = screen.getByRole('button', { name: 'Share' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await flushUpdates();
+    await pressButtonTwice('Share');
 
     expect(app.files.sharedFiles).toMatchObject([{ name: 'Quote-0001.pdf', kind: 'pdf' }]);
   });

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildJob, buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '../builders';
 import { readStoredTable } from '../support/readStoredTable';
-import { flushUpdates, leaveField, press, renderApp, typeText } from '../support/renderApp';
+import { leaveField, press, pressButtonTwice, renderApp, typeText } from '../support/renderApp';
 import type { StoredData } from '../support/seedRepository';
 
 const STANDARD = buildRateCard();
@@ -24,7 +24,7 @@ describe('editor', () => {
     await typeText('Price per m³', '35');
     await typeText('Tax rate', '20');
 
-    expect(screen.getByRole('status', { name: '20.0 m³ example, €840.00' })).toBeTruthy();
+    expect(screen.getByRole('status', { name: '20.0 m³ example, €840.00' })).toBeOnTheScreen();
   });
 
   it('prices 1,000 cu ft at 4.50 as 4,500.00', async () => {
@@ -36,7 +36,7 @@ describe('editor', () => {
 
     await typeText('Price per cu ft', '4.50');
 
-    expect(screen.getByLabelText('Moving, 1,000 cu ft × €4.50, €4,500.00')).toBeTruthy();
+    expect(screen.getByLabelText('Moving, 1,000 cu ft × €4.50, €4,500.00')).toBeOnTheScreen();
   });
 
   it('changes no stored rate when a card is viewed in other units', async () => {
@@ -90,13 +90,8 @@ describe('with Pro', () => {
 
   it('adds one card for a double tap', async () => {
     const readCards = await openRateCards(PRO_DATA);
-    const addButton = screen.getByRole('button', { name: 'Add rate card' });
 
-    await act(async () => {
-      fireEvent.press(addButton);
-      fireEvent.press(addButton);
-    });
-    await flushUpdates();
+    await pressButtonTwice('Add rate card');
 
     expect(await readCards()).toHaveLength(3);
   });
@@ -125,7 +120,7 @@ describe('with Pro', () => {
 
     await press('More for Weekend');
     await press(/^Delete/);
-    expect(screen.getByText(/^2 jobs use this card and will move to “Standard”/)).toBeTruthy();
+    expect(screen.getByText(/^2 jobs use this card and will move to “Standard”/)).toBeOnTheScreen();
 
     await press('Delete rate card');
     expect(await readCards()).toMatchObject([{ id: 'standard' }]);
@@ -136,7 +131,7 @@ describe('with Pro', () => {
 
     await press('More for Standard');
 
-    expect(screen.getByRole('button', { name: /^Duplicate/ })).toBeTruthy();
+    expect(screen.getByRole('button', { name: /^Duplicate/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
   });
 });
@@ -147,7 +142,7 @@ describe('without Pro', () => {
 
     await press('Add rate card');
 
-    expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeTruthy();
+    expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
     expect(await readCards()).toEqual([STANDARD]);
   });
 

@@ -121,6 +121,7 @@ describe('a scanned room', () => {
   it('clears the check mark of a confirmed detection', async () => {
     await renderRoom(buildScannedRoom());
     expect(screen.getByText('1 to check')).toBeOnTheScreen();
+    expect(screen.getByText('Check this')).toBeOnTheScreen();
 
     await press('Confirm Armchair');
 
@@ -153,6 +154,7 @@ describe('the step after a scan', () => {
 
   it('can be hidden', async () => {
     await finishScan();
+    expect(screen.getByRole('button', { name: 'Add Floor lamp' })).toBeOnTheScreen();
 
     await press('Hide');
 

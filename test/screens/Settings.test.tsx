@@ -19,13 +19,13 @@ describe('hub', () => {
   it('shows the free jobs in use', async () => {
     await openSettings(null, { jobs: [buildJob()] });
 
-    expect(screen.getByRole('button', { name: 'Free plan, 1 of 2 jobs used' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Free plan, 1 of 2 jobs used' })).toBeOnTheScreen();
   });
 
   it('shows the date of the last backup', async () => {
     await openSettings(null, { settings: buildSettings({ lastBackupAt: TEST_NOW }) });
 
-    expect(screen.getByText('Last backup 11 Jan 2027')).toBeTruthy();
+    expect(screen.getByText('Last backup 11 Jan 2027')).toBeOnTheScreen();
   });
 
   it('shows box volumes in the chosen units', async () => {
@@ -33,17 +33,22 @@ describe('hub', () => {
 
     await press(/^Imperial/, 'radio');
 
-    expect(screen.getByText('1.4 cu ft · 2.5 cu ft · 3.9 cu ft')).toBeTruthy();
+    expect(screen.getByText('1.4 cu ft · 2.5 cu ft · 3.9 cu ft')).toBeOnTheScreen();
   });
 });
 
 describe('company', () => {
-  it('saves each change at once, and shows it on the hub', async () => {
+  it('saves a change at once', async () => {
     const app = await openSettings(/^Company/);
 
     await typeText('Company name', ' Harbour Removals ');
     expect(await app.readSettings()).toMatchObject({ companyName: 'Harbour Removals' });
+  });
 
+  it('shows the changed name on Settings', async () => {
+    await openSettings(/^Company/);
+
+    await typeText('Company name', 'Harbour Removals');
     await press('Done');
     expect(screen.getByRole('button', { name: /^Company/ })).toHaveTextContent(/Harbour Removals/);
   });
@@ -74,7 +79,7 @@ describe('company', () => {
 
     await press('Add logo');
 
-    expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeTruthy();
+    expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
     expect(app.logoPicker.pickLogo).not.toHaveBeenCalled();
   });
 
@@ -167,7 +172,7 @@ describe('currency', () => {
     await typeText('Search currencies', 'sterling');
     await press(/^Pound Sterling/, 'radio');
 
-    expect(screen.getByText('Example rates · £40.00 per m³')).toBeTruthy();
+    expect(screen.getByText('Example rates · £40.00 per m³')).toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {
@@ -175,7 +180,7 @@ describe('currency', () => {
 
     await typeText('Search currencies', 'doubloon');
 
-    expect(screen.getByText('No currency found')).toBeTruthy();
+    expect(screen.getByText('No currency found')).toBeOnTheScreen();
   });
 });
 

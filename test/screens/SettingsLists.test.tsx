@@ -61,7 +61,7 @@ describe('vehicles', () => {
     expect((await readSettings()).vehicles).toEqual([VAN]);
 
     await press('Delete vehicle');
-    expect(screen.getByText('No vehicles')).toBeTruthy();
+    expect(screen.getByText('No vehicles')).toBeOnTheScreen();
   });
 
   it('refuses a vehicle past the limit', async () => {
@@ -73,7 +73,7 @@ describe('vehicles', () => {
 
     await press('Add vehicle');
 
-    expect(screen.getByText(/up to 30 vehicles/)).toBeTruthy();
+    expect(screen.getByText(/up to 30 vehicles/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Vehicle name')).toBeNull();
   });
 });
@@ -122,6 +122,6 @@ describe('saved charges', () => {
 
     await press('Add saved charge');
 
-    expect(screen.getByText(/up to 100 saved charges/)).toBeTruthy();
+    expect(screen.getByText(/up to 100 saved charges/)).toBeOnTheScreen();
   });
 });

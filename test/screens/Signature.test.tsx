@@ -34,10 +34,15 @@ async function drawAndSign() {
   await press('Sign');
 }
 
-it('names the quote that is signed, and needs a drawing', async () => {
+it('names the quote that is signed', async () => {
   await openSignature();
 
   expect(screen.getByText('I accept Quote 0001 for')).toBeOnTheScreen();
+});
+
+it('disables Sign while the pad is empty', async () => {
+  await openSignature();
+
   expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
 });
 

@@ -5,8 +5,9 @@ import { resizeTicks } from '@/domain/inventory/ticks';
 
 import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '../builders';
 import { buildJobOfVolume } from '../builders/quotes';
+import { readStoredJob } from '../support/readStoredJobs';
 import { readStoredTable } from '../support/readStoredTable';
-import { flushUpdates, openJob, press, renderApp, typeText } from '../support/renderApp';
+import { openJob, press, pressButtonTwice, renderApp, typeText } from '../support/renderApp';
 
 describe('a count that is typed digit by digit', () => {
   const item = buildItem({ qty: 30 });
@@ -19,10 +20,7 @@ describe('a count that is typed digit by digit', () => {
     const app = await renderApp({ jobs: [job] });
     await openJob();
     await press(/^Living room/);
-    return async () => {
-      const result = await app.repository.readJob(job.id);
-      return result.status === 'found' ? result.value.ticks : {};
-    };
+    return async () => (await readStoredJob(app.repository, job.id)).ticks;
   }
 
   it('keeps the ticks of the boxes', async () => {
@@ -61,11 +59,8 @@ it('does not let Undo bring back an emptied job past the free limit', async () =
 it('issues one quote and opens one preview for a double tap on Quote', async () => {
   const app = await renderApp({ jobs: [buildJobOfVolume(20)] });
   await openJob();
-  const button = screen.getByRole('button', { name: 'Quote' });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await flushUpdates();
+  await pressButtonTwice('Quote');
 
   expect(app.files.renderRequests).toMatchObject([{ fileName: 'Quote-0001.pdf' }]);
   expect(await readStoredTable(app, 'lastQuoteNumber')).toBe(1);

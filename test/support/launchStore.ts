@@ -5,26 +5,14 @@ import { loadApp } from '@/redux/thunks/startup';
 import type { AppStore } from '@/redux/types';
 import type { Services } from '@/types/services';
 
-import { TEST_NOW } from '../builders';
-import { MemoryFiles } from '../fakes/MemoryFiles';
-import { MemoryRepository } from '../fakes/MemoryRepository';
+import { createBaseServices } from '../fakes/createBaseServices';
 import { seedRepository, type StoredData } from './seedRepository';
-
-let idCount = 0;
 
 /** Returns the services that the store itself uses. They run in Node, without React Native. */
 export function createStoreServices<Overrides extends Partial<Services> = object>(
   overrides?: Overrides,
 ) {
-  const clock = { now: new Date(TEST_NOW), getNow: () => clock.now };
-  const services = {
-    repository: new MemoryRepository(),
-    files: new MemoryFiles(),
-    roomScanner: { isSupported: () => true },
-    locale: { languageTag: 'en-IE', regionCode: 'IE', currencyCode: 'EUR', decimalSeparator: '.' },
-    clock,
-    createId: () => `id-${String((idCount += 1)).padStart(9, '0')}`,
-  };
+  const services = { ...createBaseServices(), roomScanner: { isSupported: () => true } };
   return { ...services, ...overrides } as Services &
     Omit<Pick<typeof services, 'repository' | 'files' | 'clock'>, keyof Overrides> &
     Overrides;

@@ -7,3 +7,10 @@ export async function readStoredJobs(repository: Repository) {
   );
   return results.flatMap((result) => (result.status === 'found' ? result.value : []));
 }
+
+/** Returns a job as the next launch would read it. Rejects when it is missing or unreadable. */
+export async function readStoredJob(repository: Repository, jobId: string) {
+  const result = await repository.readJob(jobId);
+  if (result.status !== 'found') throw new Error(`Job ${jobId} is ${result.status}`);
+  return result.value;
+}

@@ -61,6 +61,16 @@ export async function press(name: string | RegExp, role = 'button') {
   await flushUpdates();
 }
 
+/** Presses a button twice before React renders again, as a fast double tap does. */
+export async function pressButtonTwice(name: string) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+}
+
 /** Replaces the text of a field, and leaves the field focused. */
 export async function typeText(label: string, text: string) {
   const field = await screen.findByLabelText(label);

@@ -4,6 +4,7 @@ import type { Room } from '@/types/room';
 import type { Settings } from '@/types/settings';
 
 import { buildJob, buildRoom, buildSettings } from '../builders';
+import { readStoredJob } from './readStoredJobs';
 import { flushUpdates, openJob, press, renderApp } from './renderApp';
 
 /** Launches the app on one job with one room, and opens its Room Editor. */
@@ -14,18 +15,12 @@ export async function renderRoom(roomFields: Partial<Room> = {}, settings: Parti
   await openJob();
   await press(new RegExp(`^${room.name}`));
 
-  async function readStoredRooms() {
+  async function readStoredItems() {
     await flushUpdates();
-    const result = await app.repository.readJob(job.id);
-    if (result.status !== 'found') throw new Error(`Read of job ${job.id} is ${result.status}`);
-    return result.value.rooms;
+    return (await readStoredJob(app.repository, job.id)).rooms[0]?.items;
   }
 
-  return {
-    ...app,
-    readStoredRooms,
-    readStoredItems: async () => (await readStoredRooms())[0]?.items,
-  };
+  return { ...app, readStoredItems };
 }
 
 export function expectRoomTotal(volume: string) {

@@ -1,6 +1,12 @@
+import type { ScannerScenario } from '@/dev/scanner/scannerScenario';
 import type { PermissionStatus } from '@/types/scanner';
 
-import { openJob, press } from './renderApp';
+import { buildJob } from '../builders';
+import { readStoredJob } from './readStoredJobs';
+import { openJob, press, renderApp } from './renderApp';
+
+/** The time that the fake scanner takes to report its whole room. */
+export const REPLAY_DURATION_MS = 4000;
 
 /** Opens Scan from Jobs. */
 export async function startScan() {
@@ -11,4 +17,16 @@ export async function startScan() {
 
 export function createCameraPermission(status: PermissionStatus, answer = status) {
   return { getStatus: jest.fn(async () => status), request: jest.fn(async () => answer) };
+}
+
+/** Launches the app with one job. `readRooms` reads that job's rooms from the repository. */
+export async function renderJob(options: Parameters<typeof renderApp>[0] = {}, job = buildJob()) {
+  const app = await renderApp({ jobs: [job], ...options });
+  return { ...app, readRooms: async () => (await readStoredJob(app.repository, job.id)).rooms };
+}
+
+export async function renderScan(scanner: Partial<ScannerScenario> = {}) {
+  const app = await renderJob({ scanner });
+  await startScan();
+  return app;
 }

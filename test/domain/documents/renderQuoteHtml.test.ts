@@ -3,15 +3,9 @@ import type { FloorPlan } from '@/types/floorPlan';
 import type { Job } from '@/types/job';
 import type { Settings } from '@/types/settings';
 
-import {
-  buildItem,
-  buildJob,
-  buildRateCard,
-  buildRoom,
-  buildSettings,
-  TEST_NOW,
-} from '../../builders';
+import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '../../builders';
 import { FREE_BRANDING, renderDocuments } from '../../builders/documents';
+import { buildSignature } from '../../builders/quoteDocuments';
 import {
   buildIssuedQuote,
   buildJobOfVolume,
@@ -106,9 +100,8 @@ it('draws included and switched-off pieces on the plan, and no deleted ones', ()
 });
 
 it('prints the drawn signature with its date', () => {
-  const { snapshot } = buildIssuedQuote(buildJob());
-  const ids = { jobId: snapshot.jobId, quoteId: snapshot.id };
-  const signature = { ...SIGNATURE_DRAWING, ...ids, signedAt: TEST_NOW, signedOn: '2027-01-12' };
+  const { job, snapshot } = buildIssuedQuote(buildJob());
+  const signature = { ...buildSignature(job, snapshot.id), signedOn: '2027-01-12' };
 
   const html = renderQuoteHtml(snapshot, signature, FREE_BRANDING);
 

@@ -5,7 +5,15 @@ const LINE: Stroke = [
   [160.26, 80],
 ];
 
-it('crops the strokes to their ink and draws a single touch as a dot', () => {
+it('crops a stroke to its bounding box', () => {
+  expect(createSignatureDrawing([LINE])).toEqual({
+    width: 69,
+    height: 38,
+    path: 'M4.0 4.0L4.0 4.0L64.3 34.0',
+  });
+});
+
+it('draws a stroke of one point as a dot', () => {
   expect(createSignatureDrawing([LINE, [[130, 40]]])).toEqual({
     width: 69,
     height: 48,

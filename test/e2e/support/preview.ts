@@ -2,6 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { createRepository } from '@/lib/storage/createRepository';
 
+import { FakeStorage } from '../../fakes/FakeStorage';
 import { seedRepository, type StoredData } from '../../support/seedRepository';
 import { addScenarioDefaults } from './scenario';
 
@@ -37,17 +38,9 @@ export const test = base.extend({
 
 /** Returns the key-value pairs that the real repository stores for `data`. */
 async function serializeData(data: StoredData) {
-  const entries: Record<string, string> = {};
-  const repository = createRepository({
-    getItem: async (key) => entries[key] ?? null,
-    setItem: async (key, value) => void (entries[key] = value),
-    removeItem: async (key) => void delete entries[key],
-    getAllKeys: async () => Object.keys(entries),
-    multiGet: async (keys) => keys.map((key) => [key, entries[key] ?? null]),
-    multiRemove: async (keys) => keys.forEach((key) => delete entries[key]),
-  });
-  await seedRepository(repository, data);
-  return entries;
+  const storage = new FakeStorage();
+  await seedRepository(createRepository(storage), data);
+  return Object.fromEntries(storage.disk);
 }
 
 /** Opens the preview with only `data` and `rawEntries` in its storage, and no scenario tab. */

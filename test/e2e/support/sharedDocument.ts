@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import type { PaperSize } from '@/types/primitives';
 
@@ -25,4 +25,10 @@ export async function printSharedDocument(page: Page, paperSize?: PaperSize) {
 
   await writeFile(test.info().outputPath(fileName.replace(/\.html$/, '')), pdf);
   return readPageTexts(pdf).join('\n');
+}
+
+/** Asserts that `text` has `expectedLines` in order, with runs of spaces collapsed. */
+export function expectLines(text: string, expectedLines: string[]) {
+  const lines = text.split('\n').map((line) => line.trim().replace(/\s+/g, ' '));
+  expect(lines.filter((line) => expectedLines.includes(line))).toEqual(expectedLines);
 }

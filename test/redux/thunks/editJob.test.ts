@@ -34,19 +34,31 @@ it('saves a change at once', async () => {
   expect(await repository.readJob(job.id)).toMatchObject({ value: { phone: '0171' } });
 });
 
-it('keeps the change in memory when the save fails, and stores it on a retry', async () => {
-  const { store, repository, restartStore } = await launchStore({ jobs: [job] });
-  repository.shouldFailWrites = true;
-  store.dispatch(setPhone('0171'));
-  await store.dispatch(retrySaves());
-  expect(selectSaveStatus(store.getState())).toBe('failed');
-  expect(selectJob(store.getState(), job.id)?.phone).toBe('0171');
-  repository.shouldFailWrites = false;
+describe('after a failed save', () => {
+  async function failSave() {
+    const app = await launchStore({ jobs: [job] });
+    app.repository.shouldFailWrites = true;
+    app.store.dispatch(setPhone('0171'));
+    await app.store.dispatch(retrySaves());
+    return app;
+  }
 
-  await store.dispatch(retrySaves());
+  it('keeps the change in memory', async () => {
+    const { store } = await failSave();
 
-  expect(selectSaveStatus(store.getState())).toBe('saved');
-  expect(selectJob((await restartStore(job.id)).getState(), job.id)?.phone).toBe('0171');
+    expect(selectSaveStatus(store.getState())).toBe('failed');
+    expect(selectJob(store.getState(), job.id)?.phone).toBe('0171');
+  });
+
+  it('stores the change on a retry', async () => {
+    const { store, repository, restartStore } = await failSave();
+    repository.shouldFailWrites = false;
+
+    await store.dispatch(retrySaves());
+
+    expect(selectSaveStatus(store.getState())).toBe('saved');
+    expect(selectJob((await restartStore(job.id)).getState(), job.id)?.phone).toBe('0171');
+  });
 });
 
 it('stamps the time of the edit', async () => {

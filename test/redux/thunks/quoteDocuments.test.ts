@@ -4,17 +4,14 @@ import {
   selectSnapshot,
   selectSnapshotLoadStatus,
 } from '@/redux/selectors/quoteDocuments';
-import { updateSettings } from '@/redux/slices/tables';
 import { selectToast } from '@/redux/slices/toast';
 import { editJob } from '@/redux/thunks/editJob';
 import { deleteJob } from '@/redux/thunks/jobs';
-import { reserveQuoteNumber } from '@/redux/thunks/quoteCounters';
 import { loadQuote, storeSignature, storeSnapshot } from '@/redux/thunks/quoteDocuments';
-import { buildJob, buildSettings, TEST_NOW } from '@/test/builders';
+import { buildJob, TEST_NOW } from '@/test/builders';
 import { buildSignature, buildSnapshot } from '@/test/builders/quoteDocuments';
 import { launchStore } from '@/test/support/launchStore';
 import type { Job } from '@/types/job';
-import { RANGES } from '@/types/limits';
 
 const job = buildJob();
 const snapshot = buildSnapshot(job);
@@ -26,47 +23,6 @@ function buildQuotedJob(signedAt: string | null): Job {
   const summary = { id, number, revision, validUntil, total: 0, currency: 'EUR' };
   return { ...job, quotes: [{ ...summary, quotedAt: TEST_NOW, signedAt }] };
 }
-
-describe('reserveQuoteNumber', () => {
-  it('gives concurrent callers different numbers', async () => {
-    const { store } = await launchStore();
-
-    const calls = [store.dispatch(reserveQuoteNumber()), store.dispatch(reserveQuoteNumber())];
-
-    expect(await Promise.all(calls)).toEqual([1, 2]);
-  });
-
-  it('continues from a number that the owner raised', async () => {
-    const { store } = await launchStore({ settings: buildSettings({ nextQuoteNumber: 500 }) });
-
-    expect(await store.dispatch(reserveQuoteNumber())).toBe(500);
-  });
-
-  it('repeats no number after the setting is lowered', async () => {
-    const { store } = await launchStore();
-    await store.dispatch(reserveQuoteNumber());
-
-    store.dispatch(updateSettings({ nextQuoteNumber: 1 }));
-
-    expect(await store.dispatch(reserveQuoteNumber())).toBe(2);
-  });
-
-  it('gives no number that is not stored', async () => {
-    const { store, repository } = await launchStore();
-    repository.shouldFailWrites = true;
-
-    expect(await store.dispatch(reserveQuoteNumber())).toBeNull();
-    expect(selectToast(store.getState())?.message).toBe('Could not save, try again');
-  });
-
-  it('refuses to raise the counter past its range', async () => {
-    const settings = buildSettings({ nextQuoteNumber: RANGES.quoteNumber.max });
-    const { store } = await launchStore({ settings });
-
-    expect(await store.dispatch(reserveQuoteNumber())).toBeNull();
-    expect(selectToast(store.getState())?.message).toBe('Quote numbers end at 999,999,998.');
-  });
-});
 
 describe.each([
   ['storeSnapshot', storeSnapshot(snapshot)],

@@ -1,54 +1,26 @@
-import { DEFAULT_BOX_SIZES } from '@/data/defaults';
 import { selectJob } from '@/redux/selectors/jobs';
 import { selectSignature, selectSnapshot } from '@/redux/selectors/quoteDocuments';
-import { selectQuoteStatus } from '@/redux/selectors/quotes';
-import { setBoxSizes, setRateCards, updateSettings } from '@/redux/slices/tables';
+import { updateSettings } from '@/redux/slices/tables';
 import { deleteJob } from '@/redux/thunks/jobs';
-import { editJob } from '@/redux/thunks/editJob';
 import { loadQuote } from '@/redux/thunks/quoteDocuments';
 import { issueQuote, signQuote } from '@/redux/thunks/quotes';
 import type { AppStore } from '@/redux/types';
-import type { Item } from '@/types/item';
-import type { Job } from '@/types/job';
 
-import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '../../builders';
+import { TEST_NOW } from '../../builders';
 import { buildJobAtEveryLimit } from '../../builders/largeJobs';
 import { SIGNATURE_DRAWING } from '../../builders/quotes';
-import { launchStore } from '../../support/launchStore';
-
-const JOB_ID = 'job-1';
-const OTHER_JOB_ID = 'job-2';
-
-async function launchWithJob(overrides: Partial<Job> = {}) {
-  const rooms = [buildRoom({ items: [buildItem({ qty: 20 })], boxesMedium: 10 })];
-  const jobs = [buildJob({ id: JOB_ID, rooms, ...overrides }), buildJob({ id: OTHER_JOB_ID })];
-  return launchStore({ jobs, rateCards: [buildRateCard()] });
-}
-
-async function issueRevision(store: AppStore, jobId = JOB_ID) {
-  const result = await store.dispatch(issueQuote(jobId));
-  if (result.status !== 'issued') throw new Error(`issueQuote resolved to ${result.status}`);
-  return { jobId, quoteId: result.quoteId };
-}
+import {
+  changeItem,
+  changeRates,
+  getStatus,
+  issueRevision,
+  JOB_ID,
+  launchWithJob,
+  OTHER_JOB_ID,
+} from '../../support/quoteFlow';
 
 function getJob(store: AppStore, jobId = JOB_ID) {
   return selectJob(store.getState(), jobId)!;
-}
-
-function getStatus(store: AppStore) {
-  return selectQuoteStatus(store.getState(), JOB_ID, new Date(TEST_NOW));
-}
-
-function changeJob(store: AppStore, changes: Partial<Job>) {
-  store.dispatch(editJob(JOB_ID, (job) => Object.assign(job, changes)));
-}
-
-function changeItem(store: AppStore, changes: Partial<Item>) {
-  store.dispatch(editJob(JOB_ID, (job) => Object.assign(job.rooms[0]!.items[0]!, changes)));
-}
-
-function changeRates(store: AppStore, rates: Parameters<typeof buildRateCard>[0]) {
-  store.dispatch(setRateCards([buildRateCard(rates)]));
 }
 
 describe('issueQuote', () => {
@@ -174,62 +146,6 @@ describe('issueQuote', () => {
     await issueRevision(store);
 
     expect(getStatus(await restartStore(JOB_ID))).toBe('current');
-  });
-});
-
-describe('selectQuoteStatus', () => {
-  type Change = [description: string, applyChange: (store: AppStore) => void];
-
-  async function getStatusAfter(applyChange: Change[1]) {
-    const { store } = await launchWithJob();
-    await issueRevision(store);
-    applyChange(store);
-    return getStatus(store);
-  }
-
-  it('is none before the first quote', async () => {
-    expect(getStatus((await launchWithJob()).store)).toBe('none');
-  });
-
-  it.each<Change>([
-    ['an address', (store) => changeJob(store, { destAddress: 'Truro' })],
-    ['an item name', (store) => changeItem(store, { name: 'Bed' })],
-    ['a rate in use', (store) => changeRates(store, { pricePerM3: 31 })],
-    ['the company name', (store) => store.dispatch(updateSettings({ companyName: 'Harbour' }))],
-    [
-      'a box size in use',
-      (store) => store.dispatch(setBoxSizes({ ...DEFAULT_BOX_SIZES, medium: 0.071 })),
-    ],
-  ])('is changed after an edit of %s', async (_description, applyChange) => {
-    expect(await getStatusAfter(applyChange)).toBe('changed');
-  });
-
-  it.each<Change>([
-    ['the crew notes', (store) => changeJob(store, { crewNotes: 'Dog' })],
-    ['the status', (store) => changeJob(store, { status: 'done' })],
-    ['empty handling fields', (store) => changeItem(store, { handling: [], note: '' })],
-    ['an unused rate', (store) => changeRates(store, { packingPerM3: 99 })],
-    [
-      'an unused box size',
-      (store) => store.dispatch(setBoxSizes({ ...DEFAULT_BOX_SIZES, small: 0.05 })),
-    ],
-  ])('stays current after an edit of %s', async (_description, applyChange) => {
-    expect(await getStatusAfter(applyChange)).toBe('current');
-  });
-
-  it('is expired after the last valid day', async () => {
-    const { store } = await launchWithJob();
-    await issueRevision(store);
-
-    expect(selectQuoteStatus(store.getState(), JOB_ID, new Date(2027, 1, 11))).toBe('expired');
-  });
-
-  it('is changed when the snapshot is unreadable', async () => {
-    const { store, repository, restartStore } = await launchWithJob();
-    await issueRevision(store);
-    repository.snapshots.clear();
-
-    expect(getStatus(await restartStore(JOB_ID))).toBe('changed');
   });
 });
 

@@ -114,8 +114,7 @@ describe('a job at every limit with the most revisions', () => {
     const versionVector = Object.fromEntries(launchIds.map((launchId) => [launchId, 9999]));
     const { store } = await launchStore({ jobs: [{ ...job, quotes, versionVector }] });
 
-    store.dispatch(editJob(job.id, tickEveryUnit));
-
+    expect(store.dispatch(editJob(job.id, tickEveryUnit))).toBe(true);
     expect(await store.dispatch(retrySaves())).toBe(true);
   });
 });

@@ -6,9 +6,9 @@ import { getPlanStatus } from '@/domain/entitlement/getPlanStatus';
 import { createRepository } from '@/lib/storage/createRepository';
 import { jobSchema } from '@/types/job';
 
-import { buildJob, LIFETIME_ENTITLEMENT } from '../builders';
-import { FakeStorage } from '../fakes/FakeStorage';
-import { createStoreServices } from '../support/launchStore';
+import { buildJob, LIFETIME_ENTITLEMENT } from '../../builders';
+import { FakeStorage } from '../../fakes/FakeStorage';
+import { createStoreServices } from '../../support/launchStore';
 
 const services = createStoreServices();
 const now = services.clock.getNow();
