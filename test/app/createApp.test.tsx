@@ -34,7 +34,7 @@ describe('start-up', () => {
 });
 
 describe('render error', () => {
-  it('shows a recovery screen that leads back to Jobs', async () => {
+  it('shows a recovery screen that navigates back to Jobs', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     function BrokenViewer(): never {
       throw new Error('PdfViewer failed to render');
@@ -60,7 +60,7 @@ describe('failed save', () => {
     return app;
   }
 
-  it('keeps the value and says that it is not saved', async () => {
+  it('keeps the value and reports that it is not saved', async () => {
     await failEdit();
 
     expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();

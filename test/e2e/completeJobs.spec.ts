@@ -45,7 +45,7 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
     for (const name of ['Done', 'Back']) await tap(page, name);
   });
 
-  await test.step('walk the house', async () => {
+  await test.step('survey the house', async () => {
     await createJob(
       page,
       {
@@ -155,7 +155,7 @@ test('12 m³ for storage', async ({ page }) => {
   expect(inventory).not.toContain('€');
 });
 
-test('a signed quote is revised after the rates rise', async ({ page }) => {
+test('a signed quote is revised after a rate increase', async ({ page }) => {
   await openConfiguredApp(page);
   await createJob(page, { 'Customer name': 'Lena Hartmann', Distance: '100' });
   await addRoom(page, 'Bedroom', { 'Double bed': 1, '2-door wardrobe': 1 });

@@ -4,7 +4,7 @@ import { getText, openApp, tap, test } from './support/preview';
 import { downloadFile, printSharedDocument } from './support/sharedDocument';
 import { addRoom, createJob, fillForm, signQuote } from './support/steps';
 
-test('a job entered by hand survives a reload and is shared with the network off', async ({
+test('a manually entered job survives a reload and is shared with the network off', async ({
   page,
   context,
 }) => {

@@ -50,9 +50,9 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   completeOperation(index: number, fault?: Fault) {
-    const [complete] = this.heldOperations.splice(index, 1);
-    if (!complete) throw new RangeError(`No held operation at index ${index}`);
-    complete(fault);
+    const [runOperation] = this.heldOperations.splice(index, 1);
+    if (!runOperation) throw new RangeError(`No held operation at index ${index}`);
+    runOperation(fault);
   }
 
   /** Kills this launch, and returns the storage of the next one. */
@@ -62,20 +62,20 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   getAllKeys() {
-    return this.request('getAllKeys', [], { onRun: () => [...this.disk.keys()] });
+    return this.requestOperation('getAllKeys', [], { onRun: () => [...this.disk.keys()] });
   }
 
   getItem(key: string) {
-    return this.request('getItem', [key], { onRun: () => this.readValue(key) });
+    return this.requestOperation('getItem', [key], { onRun: () => this.readValue(key) });
   }
 
   multiGet(keys: readonly string[]) {
     const onRun = () => keys.map((key): [string, string | null] => [key, this.readValue(key)]);
-    return this.request('multiGet', keys, { onRun });
+    return this.requestOperation('multiGet', keys, { onRun });
   }
 
   setItem(key: string, value: string) {
-    return this.request('setItem', [key], {
+    return this.requestOperation('setItem', [key], {
       onRun: () => this.writeValue(key, value),
       onReject: () => this.readCache.set(key, value),
       onKill: () => {
@@ -86,11 +86,11 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   removeItem(key: string) {
-    return this.request('removeItem', [key], { onRun: () => this.removeValues([key]) });
+    return this.requestOperation('removeItem', [key], { onRun: () => this.removeValues([key]) });
   }
 
   multiRemove(keys: readonly string[]) {
-    return this.request('multiRemove', keys, {
+    return this.requestOperation('multiRemove', keys, {
       onRun: () => this.removeValues(keys),
       onKill: () => this.removeValues(keys.slice(0, keys.length / 2)),
     });
@@ -123,7 +123,7 @@ export class FakeStorage implements KeyValueStorage {
     }
   }
 
-  private request<Result>(
+  private requestOperation<Result>(
     name: StorageOperation['name'],
     keys: readonly string[],
     effects: Effects<Result>,
@@ -132,7 +132,7 @@ export class FakeStorage implements KeyValueStorage {
     this.operations.push(operation);
 
     return new Promise<Result>((resolve, reject) => {
-      const complete = (fault?: Fault) => {
+      const runOperation = (fault?: Fault) => {
         if (this.isKilled) return;
         this.isKilled = fault === 'kill' || fault === 'killAfter';
         try {
@@ -145,8 +145,8 @@ export class FakeStorage implements KeyValueStorage {
           if (!this.isKilled) reject(error);
         }
       };
-      if (this.isManual) this.heldOperations.push(complete);
-      else complete(this.chooseFault(operation));
+      if (this.isManual) this.heldOperations.push(runOperation);
+      else runOperation(this.chooseFault(operation));
     });
   }
 }

@@ -35,25 +35,25 @@ export class Simulation {
     const { clock } = this.services;
     clock.now = new Date(clock.now.getTime() + 60_000);
     this.runEvent(event, choice);
-    await this.settle();
+    await this.checkInvariants();
 
     for (const [index, fault] of faults.entries()) {
-      if (this.storage.heldOperationCount > 0) await this.completeOne(choice + index, fault);
+      if (this.storage.heldOperationCount > 0) await this.completeOperation(choice + index, fault);
     }
     if (this.storage.isKilled) this.restartApp();
-    if (shouldCompleteAll) await this.completeAll(choice);
+    if (shouldCompleteAll) await this.completeAllOperations(choice);
   }
 
   /** Once the faults stop, a retry must store everything, and the next launch must find it. */
-  async finish() {
+  async finishSequence() {
     this.storage.capacityBytes = Infinity;
-    await this.completeAll(0);
-    this.dispatch(retrySaves());
-    await this.completeAll(0);
+    await this.completeAllOperations(0);
+    this.dispatchThunk(retrySaves());
+    await this.completeAllOperations(0);
     expect(this.store.getState().storage.saveStatus).toBe('saved');
 
     this.restartApp(false);
-    await this.completeAll(0);
+    await this.completeAllOperations(0);
     this.model.assertCleanStartup(this.store.getState());
   }
 
@@ -64,7 +64,7 @@ export class Simulation {
     else if (event === 'freeDatabase') this.storage.capacityBytes = Infinity;
     else if (selectStartupStatus(this.store.getState()) !== 'ready')
       this.startApp(this.store, true);
-    else this.dispatch(USER_ACTIONS[event](choice, this.model));
+    else this.dispatchThunk(USER_ACTIONS[event](choice, this.model));
   }
 
   private damageDocument(choice: number) {
@@ -90,30 +90,30 @@ export class Simulation {
 
   /** Opening the newest job gives the next edits a target, as it does for a user. */
   private startApp(store: AppStore, shouldOpenJob: boolean) {
-    const start: AppThunk<Promise<void>> = async (dispatch, getState) => {
+    const loadAndOpenJob: AppThunk<Promise<void>> = async (dispatch, getState) => {
       await dispatch(loadApp());
       const [jobId] = selectJobIds(getState());
       const isReady = selectStartupStatus(getState()) === 'ready';
       if (shouldOpenJob && isReady && jobId) await dispatch(openJob(jobId));
     };
-    this.dispatch(start, store);
+    this.dispatchThunk(loadAndOpenJob, store);
   }
 
-  private dispatch(thunk: AppThunk<unknown>, store = this.store) {
+  private dispatchThunk(thunk: AppThunk<unknown>, store = this.store) {
     Promise.resolve(store.dispatch(thunk)).catch((error) => this.thunkErrors.push(error));
   }
 
-  private async completeOne(choice: number, fault: Fault | null) {
+  private async completeOperation(choice: number, fault: Fault | null) {
     this.storage.completeOperation(choice % this.storage.heldOperationCount, fault ?? undefined);
-    await this.settle();
+    await this.checkInvariants();
   }
 
-  private async completeAll(choice: number) {
-    await this.settle();
-    while (this.storage.heldOperationCount > 0) await this.completeOne(choice, null);
+  private async completeAllOperations(choice: number) {
+    await this.checkInvariants();
+    while (this.storage.heldOperationCount > 0) await this.completeOperation(choice, null);
   }
 
-  private async settle() {
+  private async checkInvariants() {
     await flushPromises();
     if (this.thunkErrors.length > 0) throw this.thunkErrors[0];
     this.model.assertInvariants(this.store.getState());

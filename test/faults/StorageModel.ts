@@ -51,7 +51,7 @@ export class StorageModel {
     this.deletedJobIds.add(jobId);
   }
 
-  /** The unacknowledged values are gone, and whatever the disk holds is the truth from now on. */
+  /** Discards the unacknowledged values, and takes the stored values as the acknowledged ones. */
   recordRestart() {
     for (const key of [...TABLE_NAMES, ...this.allowedValues.keys()]) {
       this.allowedValues.set(key, [this.readValue(key)]);
@@ -125,9 +125,9 @@ export class StorageModel {
     assert.deepEqual(selectJobIds(state), expectedIds.sort().reverse());
   }
 
-  private assertNoChildren(isParentGone: (jobId: string) => boolean) {
+  private assertNoChildren(isParentDeleted: (jobId: string) => boolean) {
     for (const kind of ['summary', 'quote', 'signature']) {
-      const orphanParentIds = this.listStoredIds(kind).filter(isParentGone);
+      const orphanParentIds = this.listStoredIds(kind).filter(isParentDeleted);
       assert.deepEqual(orphanParentIds, [], `A ${kind} outlived its job`);
     }
   }

@@ -45,7 +45,7 @@ it(
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
       const simulation = new Simulation();
       for (const step of steps) await simulation.runStep(step);
-      await simulation.finish();
+      await simulation.finishSequence();
     });
 
     await fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT, unbiased: true });

@@ -27,37 +27,43 @@ export function pickElement<Value>(values: readonly Value[], choice: number) {
   return values[choice % values.length];
 }
 
-function actOnListedJob(
-  act: (jobId: string, model: StorageModel) => AppThunk<unknown>,
+function createListedJobAction(
+  createThunk: (jobId: string, model: StorageModel) => AppThunk<unknown>,
 ): UserAction {
   return (choice, model) => (dispatch, getState) => {
     const jobId = pickElement(selectJobIds(getState()), choice);
-    return jobId && dispatch(act(jobId, model));
+    return jobId && dispatch(createThunk(jobId, model));
   };
 }
 
-function actOnJob(act: (job: Job, choice: number) => AppThunk<unknown> | undefined): UserAction {
+function createJobAction(
+  createThunk: (job: Job, choice: number) => AppThunk<unknown> | undefined,
+): UserAction {
   return (choice) => (dispatch, getState) => {
     const job = pickElement(Object.values(getState().jobs.documents), choice);
-    const thunk = job && act(job, choice);
+    const thunk = job && createThunk(job, choice);
     return thunk && dispatch(thunk);
   };
 }
 
-function actOnRoom(act: (reference: RoomReference, choice: number) => AppThunk<unknown>) {
-  return actOnJob(({ id: jobId, rooms }, choice) => {
+function createRoomAction(
+  createThunk: (reference: RoomReference, choice: number) => AppThunk<unknown>,
+) {
+  return createJobAction(({ id: jobId, rooms }, choice) => {
     const room = pickElement(rooms, choice);
-    return room && act({ jobId, roomId: room.id }, choice);
+    return room && createThunk({ jobId, roomId: room.id }, choice);
   });
 }
 
-function actOnItem(act: (reference: ItemReference, choice: number) => AppThunk<unknown>) {
-  return actOnJob(({ id: jobId, rooms }, choice) => {
+function createItemAction(
+  createThunk: (reference: ItemReference, choice: number) => AppThunk<unknown>,
+) {
+  return createJobAction(({ id: jobId, rooms }, choice) => {
     const references = rooms.flatMap((room) =>
       room.items.map((item) => ({ jobId, roomId: room.id, itemId: item.id })),
     );
     const reference = pickElement(references, choice);
-    return reference && act(reference, choice);
+    return reference && createThunk(reference, choice);
   });
 }
 
@@ -68,43 +74,45 @@ export const USER_ACTIONS = {
       const job = createJob(clock.getNow(), createId(), 'standard');
       dispatch(addJob({ ...job, customerName: choice % 4 === 0 ? '' : `Customer ${choice}` }));
     },
-  openJob: actOnListedJob(openJob),
-  deleteJob: actOnListedJob((jobId, model) => {
+  openJob: createListedJobAction(openJob),
+  deleteJob: createListedJobAction((jobId, model) => {
     model.recordDeletion(jobId);
     return deleteJob(jobId);
   }),
   leaveJob: () => discardBlankJobs(),
-  renameJob: actOnJob(({ id }, choice) =>
+  renameJob: createJobAction(({ id }, choice) =>
     editJob(id, (draft) => (draft.customerName = choice % 3 === 0 ? '' : `李 ${choice}`)),
   ),
   // The lengths lie on both sides of the iOS inline limit and of the notes limit.
-  writeNotes: actOnJob(({ id }, choice) =>
+  writeNotes: createJobAction(({ id }, choice) =>
     editJob(id, (draft) => (draft.crewNotes = 'n'.repeat((choice % 3) * 3000))),
   ),
-  tickUnit: actOnJob((job, choice) => {
+  tickUnit: createJobAction((job, choice) => {
     const row = pickElement(job.rooms.flatMap(getChecklistRows), choice);
     return row && editJob(job.id, (draft) => (draft.ticks[row.id] = [[row.unitCount - 1, choice]]));
   }),
 
-  addRoom: actOnJob(({ id }) => addRoom(id, 'bedroom', { items: [buildItem({ qty: 2 })] })),
-  addBoxes: actOnRoom(addBoxEstimate),
-  duplicateRoom: actOnRoom(duplicateRoom),
-  deleteRoom: actOnRoom(deleteRoom),
-  addPiece: actOnRoom((reference, choice) => addPiece(reference, pickElement(CATALOGUE, choice)!)),
-  toggleItem: actOnItem(toggleItem),
-  setQuantity: actOnItem((reference, choice) => updateItem(reference, { qty: choice % 4 })),
-  deleteItem: actOnItem(deleteItem),
+  addRoom: createJobAction(({ id }) => addRoom(id, 'bedroom', { items: [buildItem({ qty: 2 })] })),
+  addBoxes: createRoomAction(addBoxEstimate),
+  duplicateRoom: createRoomAction(duplicateRoom),
+  deleteRoom: createRoomAction(deleteRoom),
+  addPiece: createRoomAction((reference, choice) =>
+    addPiece(reference, pickElement(CATALOGUE, choice)!),
+  ),
+  toggleItem: createItemAction(toggleItem),
+  setQuantity: createItemAction((reference, choice) => updateItem(reference, { qty: choice % 4 })),
+  deleteItem: createItemAction(deleteItem),
   undoDeletion: () => (dispatch, getState) => {
     const deletion = selectToast(getState())?.deletion;
     return deletion && dispatch(undoDeletion(deletion));
   },
 
   issueQuote: (choice, model) =>
-    actOnJob(({ id: jobId }) => async (dispatch) => {
+    createJobAction(({ id: jobId }) => async (dispatch) => {
       const result = await dispatch(issueQuote(jobId));
       if (result.status === 'issued') model.assertQuoteStored({ jobId, quoteId: result.quoteId });
     })(choice, model),
-  signQuote: actOnJob(({ id: jobId, quotes }, choice) => {
+  signQuote: createJobAction(({ id: jobId, quotes }, choice) => {
     const quote = pickElement(quotes, choice);
     return quote && signQuote({ jobId, quoteId: quote.id }, SIGNATURE_DRAWING);
   }),

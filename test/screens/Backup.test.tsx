@@ -65,7 +65,7 @@ describe('Backup', () => {
     expect(app.files.sharedFiles).toHaveLength(1);
   });
 
-  it('says how many unreadable jobs it left out', async () => {
+  it('reports how many unreadable jobs it omitted', async () => {
     const repository = new MemoryRepository();
     repository.jobs.set('a', '{').set('b', '{');
     await openBackup({}, repository);
@@ -89,7 +89,7 @@ describe('Restore', () => {
     expect(app.repository.jobs.size).toBe(0);
   });
 
-  it('shows what it will add before it stores anything', async () => {
+  it('shows the jobs to add before it stores anything', async () => {
     const app = await openFile(BACKUP_TEXT);
 
     expect(screen.getByRole('heading', { name: 'To add · 1' })).toBeOnTheScreen();
@@ -126,7 +126,7 @@ describe('Restore', () => {
     expect(screen.getByText('Lena Hartmann (restored copy)')).toBeOnTheScreen();
   });
 
-  it('asks before the settings of the file replace those of the user', async () => {
+  it('needs a confirmation before the settings of the file replace those of the user', async () => {
     const app = await openFile(BACKUP_TEXT, { settings: buildSettings({ companyName: 'Phone' }) });
     const choice = within(screen.getByLabelText('Company and quote settings'));
     fireEvent.press(choice.getByRole('radio', { name: 'Use the file’s' }));
@@ -137,7 +137,7 @@ describe('Restore', () => {
     expect(app.repository.tables.get('settings')).toContain('"companyName":"File"');
   });
 
-  it('completes on a second try after a failed write', async () => {
+  it('completes on a retry after a failed write', async () => {
     const app = await openFile(BACKUP_TEXT);
     app.repository.shouldFailWrites = true;
     await press('Restore backup');
@@ -149,7 +149,7 @@ describe('Restore', () => {
     expect(screen.getByText('1 job added.')).toBeOnTheScreen();
   });
 
-  it('says when a file holds nothing new', async () => {
+  it('reports when a file holds nothing new', async () => {
     const data = { ...toStoredData(BUNDLE), rateCards: [buildRateCard()], lastQuoteNumber: 7 };
     await openFile(toFileText(buildJobFile(BUNDLE)), data);
 
@@ -163,14 +163,14 @@ describe('Restore', () => {
     expect(screen.getByRole('button', { name: 'Restore backup' })).toBeOnTheScreen();
   });
 
-  it('says when the currency of a shared job differs', async () => {
+  it('reports when the currency of a shared job differs', async () => {
     await openFile(toFileText(buildJobFile(BUNDLE, 'GBP')), { rateCards: [buildRateCard()] });
 
     expect(screen.getByText('The file is priced in GBP')).toBeOnTheScreen();
     expect(screen.getByText(/This device uses EUR/)).toBeOnTheScreen();
   });
 
-  it('leads to Upgrade when a new shared job is past the free limit', async () => {
+  it('navigates to Upgrade when a new shared job is past the free limit', async () => {
     const jobs = [buildJob(), buildJob()];
     const app = await openFile(toFileText(buildJobFile(BUNDLE)), { jobs });
     await press('Get Pro to import');

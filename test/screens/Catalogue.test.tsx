@@ -10,7 +10,7 @@ async function renderCatalogue(...args: Parameters<typeof renderRoom>) {
   return app;
 }
 
-async function searchFor(query: string) {
+async function searchCatalogue(query: string) {
   await press('Search');
   await typeText('Search the catalogue', query);
 }
@@ -20,7 +20,7 @@ function getTileNames() {
 }
 
 describe('Catalogue', () => {
-  it('opens on the likeliest pieces of the room type', async () => {
+  it('opens on the most likely pieces of the room type', async () => {
     await renderCatalogue({ type: 'bedroom' });
 
     expect(screen.getByRole('radio', { name: 'Bedroom' })).toBeChecked();
@@ -68,21 +68,21 @@ describe('Catalogue', () => {
   it('searches beyond the open tab', async () => {
     await renderCatalogue();
 
-    await searchFor('nightstand');
+    await searchCatalogue('nightstand');
 
     expect(getTileNames()).toEqual(['Add Bedside table']);
   });
 
   it('offers a search without a match as the name of a custom item', async () => {
     await renderCatalogue();
-    await searchFor('Harp');
+    await searchCatalogue('Harp');
 
     await press('Add as custom item');
 
     expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Harp');
   });
 
-  it('deletes an own entry after a confirmation', async () => {
+  it('deletes a custom piece after a confirmation', async () => {
     await renderCatalogue({}, { customPieces: [buildItem({ name: 'Harp' })] });
     await press('My items', 'radio');
 
@@ -102,7 +102,7 @@ describe('adding rooms', () => {
     await press('Manual');
   }
 
-  it('leads from Manual through the Catalogue to the Room Editor', async () => {
+  it('navigates from Manual through the Catalogue to the Room Editor', async () => {
     await startManualRoom();
 
     await press('Done');
@@ -133,7 +133,7 @@ describe('adding rooms', () => {
     expect(screen.getByRole('button', { name: 'Quote' })).toBeOnTheScreen();
   });
 
-  it('lets the quick sheet switch to Scan', async () => {
+  it('allows switching to Scan in the Next room sheet', async () => {
     await startManualRoom();
     await press('Next room');
 
@@ -143,7 +143,7 @@ describe('adding rooms', () => {
     expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
   });
 
-  it('ignores a remembered Scan on a device without the sensor', async () => {
+  it('ignores a lastRoomSource of scan on a device without the sensor', async () => {
     const settings = buildSettings({ lastRoomSource: 'scan' });
     await renderApp({
       jobs: [buildJob({ rooms: [buildRoom()] })],

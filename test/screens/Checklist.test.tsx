@@ -117,7 +117,7 @@ describe('filter and search', () => {
     expect(queryCheckbox('Sofa')).toBeNull();
   });
 
-  it('keeps a newly loaded row in place until it is hidden', async () => {
+  it('keeps a newly loaded row listed until it is hidden', async () => {
     await openChecklist({ items: [SOFA, CHAIRS] });
     await press(/^Still to load/, 'radio');
 
@@ -127,7 +127,7 @@ describe('filter and search', () => {
     expect(queryCheckbox('Sofa')).toBeNull();
   });
 
-  it('leads from a search with no match back to every row', async () => {
+  it('navigates from a search with no match back to every row', async () => {
     await openChecklist({ items: [SOFA] });
     await press('Search');
 
@@ -142,7 +142,7 @@ describe('reset', () => {
   it.each([
     ['Reset', '0/5 loaded'],
     ['Cancel', '1/5 loaded'],
-  ])('asks first, and %s leaves %s', async (buttonName, expectedProgress) => {
+  ])('needs a confirmation, and %s leaves %s', async (buttonName, expectedProgress) => {
     await openChecklist({ items: [SOFA, CHAIRS] }, { ticks: { sofa: [[0, 0]] } });
     await press('More');
     await press('Reset checklist');

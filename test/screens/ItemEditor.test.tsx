@@ -39,7 +39,7 @@ describe('a new item', () => {
     expectRoomTotal('4 cu ft');
   });
 
-  it('can be kept as an own catalogue entry', async () => {
+  it('can be kept as a custom piece', async () => {
     await renderNewItem();
     await enterHarp();
     await press('Keep in my catalogue', 'switch');
@@ -50,7 +50,7 @@ describe('a new item', () => {
     expect(screen.getByRole('button', { name: 'Add Harp, 1 added' })).toBeOnTheScreen();
   });
 
-  it('closes without a question while nothing is entered', async () => {
+  it('closes without a confirmation while nothing is entered', async () => {
     await renderNewItem();
 
     await press('Back');
@@ -122,7 +122,7 @@ describe('a stored item', () => {
     expectRoomTotal('1.00 m³');
   });
 
-  it('can be kept as an own catalogue entry', async () => {
+  it('can be kept as a custom piece', async () => {
     const { repository } = await renderSofa();
 
     await press(/^Keep in my catalogue/);

@@ -16,7 +16,7 @@ import { openJob, press, renderApp, typeText } from '../support/renderApp';
 
 const ROOMS = [buildRoom({ items: [buildItem({ qty: 20 })] })];
 
-async function openDetail(overrides: Partial<Job> = {}) {
+async function openJobDetail(overrides: Partial<Job> = {}) {
   const app = await renderApp({
     jobs: [buildJob({ rooms: ROOMS, ...overrides })],
     rateCards: [buildRateCard()],
@@ -27,21 +27,21 @@ async function openDetail(overrides: Partial<Job> = {}) {
 
 describe('Job Detail', () => {
   it('lists each room with its volume', async () => {
-    await openDetail();
+    await openJobDetail();
 
     expect(screen.getByRole('button', { name: /^Living room/ })).toHaveTextContent(/20\.00 m³/);
   });
 
   it('names the smallest vehicle with its fill level and the weight', async () => {
-    await openDetail();
+    await openJobDetail();
 
     expect(screen.getByRole('button', { name: /^7.5 t truck/ })).toHaveTextContent(
       /69% full · about 2,240 kg/,
     );
   });
 
-  it('leads to the name field, and issues nothing, when the customer name is empty', async () => {
-    const app = await openDetail({ customerName: '' });
+  it('navigates to the name field, and issues nothing, when the customer name is empty', async () => {
+    const app = await openJobDetail({ customerName: '' });
 
     await press('Quote');
 
@@ -49,8 +49,8 @@ describe('Job Detail', () => {
     expect(app.repository.snapshots.size).toBe(0);
   });
 
-  it('sets the status by hand', async () => {
-    const app = await openDetail();
+  it('sets the status manually', async () => {
+    const app = await openJobDetail();
 
     await press(/^Status/);
     await press(/^Accepted/, 'radio');
@@ -59,7 +59,7 @@ describe('Job Detail', () => {
   });
 
   it('duplicates a room', async () => {
-    await openDetail();
+    await openJobDetail();
 
     await press('More');
     await press('Duplicate a room');
@@ -69,7 +69,7 @@ describe('Job Detail', () => {
   });
 
   it('duplicates a job as a draft', async () => {
-    const app = await openDetail({ status: 'done' });
+    const app = await openJobDetail({ status: 'done' });
 
     await press('More');
     await press('Duplicate job');
@@ -96,15 +96,15 @@ describe('Job Detail', () => {
     ['Text', 'sms:07700900123'],
     ['Send e-mail', 'mailto:lena@example.com'],
   ])('opens the phone’s own app for %s', async (name, expectedUrl) => {
-    const app = await openDetail({ phone: '07700 900123', email: 'lena@example.com' });
+    const app = await openJobDetail({ phone: '07700 900123', email: 'lena@example.com' });
 
     await press(name);
 
     expect(app.links.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
-  it('says when no app can make a call', async () => {
-    const app = await openDetail({ phone: '07700 900123' });
+  it('reports when no app can make a call', async () => {
+    const app = await openJobDetail({ phone: '07700 900123' });
     app.links.openUrl.mockRejectedValue(new Error('No handler'));
 
     await press('Call');
@@ -115,7 +115,7 @@ describe('Job Detail', () => {
 
 describe('review card', () => {
   it('adds the box estimate in one tap', async () => {
-    await openDetail();
+    await openJobDetail();
 
     await press('Add 12 boxes');
 
@@ -123,7 +123,7 @@ describe('review card', () => {
   });
 
   it('adds the saved charge for a weekend move in one tap', async () => {
-    await openDetail({ moveDate: '2027-02-06' });
+    await openJobDetail({ moveDate: '2027-02-06' });
 
     await press('Add charge');
 
@@ -131,7 +131,7 @@ describe('review card', () => {
   });
 
   it('shows the next finding after a dismissal', async () => {
-    await openDetail();
+    await openJobDetail();
     expect(screen.getByText('Living room has no boxes')).toBeOnTheScreen();
 
     await press('Dismiss');
@@ -143,7 +143,7 @@ describe('review card', () => {
 
 describe('charges and discount', () => {
   it('prices a saved charge and a discount', async () => {
-    await openDetail();
+    await openJobDetail();
 
     await press(/^Charges and discount/);
     await press('Piano');
@@ -154,7 +154,7 @@ describe('charges and discount', () => {
   });
 
   it('raises the quantity when a saved charge is added again', async () => {
-    await openDetail();
+    await openJobDetail();
 
     await press(/^Charges and discount/);
     await press('Piano');
@@ -164,7 +164,9 @@ describe('charges and discount', () => {
   });
 
   it('removes a charge', async () => {
-    await openDetail({ extraCharges: [{ id: 'piano', label: 'Piano', qty: 1, unitPrice: 350 }] });
+    await openJobDetail({
+      extraCharges: [{ id: 'piano', label: 'Piano', qty: 1, unitPrice: 350 }],
+    });
 
     await press(/^Charges and discount/);
     await press('Remove Piano');
@@ -174,7 +176,7 @@ describe('charges and discount', () => {
 });
 
 describe('outdated quote', () => {
-  async function openAfterRateRise(status: Job['status'], signedAt: string | null = null) {
+  async function openJobAfterRateIncrease(status: Job['status'], signedAt: string | null = null) {
     const { job, snapshot } = buildIssuedQuote(buildJob({ rooms: ROOMS }));
     const app = await renderApp({
       jobs: [{ ...job, status, quotes: job.quotes.map((quote) => ({ ...quote, signedAt })) }],
@@ -187,13 +189,13 @@ describe('outdated quote', () => {
   }
 
   it('shows both totals', async () => {
-    await openAfterRateRise('quoted');
+    await openJobAfterRateIncrease('quoted');
 
     expect(screen.getByText('Quoted €600.00 · now €1,000.00')).toBeOnTheScreen();
   });
 
-  it('asks before it updates an accepted job', async () => {
-    const app = await openAfterRateRise('accepted');
+  it('needs a confirmation before it updates an accepted job', async () => {
+    const app = await openJobAfterRateIncrease('accepted');
 
     await press('Update quote');
 
@@ -201,16 +203,16 @@ describe('outdated quote', () => {
     expect(app.repository.snapshots.size).toBe(1);
   });
 
-  it('asks before it updates a signed quote that was not marked accepted', async () => {
-    await openAfterRateRise('quoted', TEST_NOW);
+  it('needs a confirmation before it updates a signed quote that was not marked accepted', async () => {
+    await openJobAfterRateIncrease('quoted', TEST_NOW);
 
     await press('Quote');
 
     expect(screen.getByText(/^The customer has signed this quote/)).toBeOnTheScreen();
   });
 
-  it('adds a revision and leaves an accepted status alone', async () => {
-    const app = await openAfterRateRise('accepted');
+  it('adds a revision and leaves an accepted status unchanged', async () => {
+    const app = await openJobAfterRateIncrease('accepted');
 
     await press('Update quote');
     await press('Update quote');

@@ -82,7 +82,7 @@ describe('Job Editor', () => {
     expect(await readJob()).toEqual(storedJob);
   });
 
-  it('points out a malformed e-mail address once the field is left', async () => {
+  it('flags a malformed e-mail address once the field is left', async () => {
     await openEditor();
 
     await typeText('E-mail', 'lena.example.com');

@@ -25,7 +25,7 @@ describe('job card', () => {
     expect(queryCard('Lena Hartmann, 31 March 2027, Draft, 20.0 m³, €600.00')).toBeOnTheScreen();
   });
 
-  it('keeps the issued total after the rates rise', async () => {
+  it('keeps the issued total after a rate increase', async () => {
     const { job, snapshot } = buildIssuedQuote(buildJob({ rooms: ROOMS }));
 
     await renderApp({
@@ -82,7 +82,7 @@ describe('search and filter', () => {
     expect(queryCard('Tomás Rivera')).toBeNull();
   });
 
-  it('says when nothing matches', async () => {
+  it('reports when nothing matches', async () => {
     await renderApp({ jobs });
 
     await typeText('Search name, address or quote', 'zzz');

@@ -9,17 +9,17 @@ import type { StoredData } from '../support/seedRepository';
 
 const { job: QUOTED_JOB, snapshot: SNAPSHOT } = buildIssuedQuote(buildJobOfVolume(20));
 
-function renderDraft(data: StoredData = {}) {
+function renderDraftJob(data: StoredData = {}) {
   return renderApp({ jobs: [buildJobOfVolume(20)], rateCards: [buildRateCard()], ...data });
 }
 
-function renderQuoted(data: StoredData = {}) {
-  return renderDraft({ jobs: [QUOTED_JOB], snapshots: [SNAPSHOT], ...data });
+function renderQuotedJob(data: StoredData = {}) {
+  return renderDraftJob({ jobs: [QUOTED_JOB], snapshots: [SNAPSHOT], ...data });
 }
 
 describe('Quote Preview', () => {
   it('shows the number and validity of the quote', async () => {
-    await renderDraft();
+    await renderDraftJob();
 
     await openQuote();
 
@@ -28,7 +28,7 @@ describe('Quote Preview', () => {
   });
 
   it('shares the PDF once for a double tap', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     await openQuote();
 
     await pressButtonTwice('Share');
@@ -37,7 +37,7 @@ describe('Quote Preview', () => {
   });
 
   it('offers only Save when sharing is unavailable', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     app.files.isSharingAvailable = false;
     await openQuote();
 
@@ -48,7 +48,7 @@ describe('Quote Preview', () => {
   });
 
   it('reports a failed save', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     jest.spyOn(app.files, 'saveFile').mockRejectedValue(new Error('Directory is read-only'));
     await openQuote();
 
@@ -58,7 +58,7 @@ describe('Quote Preview', () => {
   });
 
   it('disables its actions until the PDF exists', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     jest.spyOn(app.files, 'renderPdf').mockReturnValue(new Promise(() => {}));
     await openJob();
 
@@ -70,7 +70,7 @@ describe('Quote Preview', () => {
   });
 
   it('retries a failed render with the same number', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     jest.spyOn(app.files, 'renderPdf').mockRejectedValueOnce(new Error('Render timed out'));
     await openJob();
     await press('Quote');
@@ -82,7 +82,7 @@ describe('Quote Preview', () => {
   });
 
   it('renders the same document for an unchanged job on a later day', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     await openQuote();
     app.clock.now = new Date('2027-01-20T10:00');
     await app.restartApp();
@@ -94,7 +94,7 @@ describe('Quote Preview', () => {
   });
 
   it('prints an issued quote with its own currency, units and paper size', async () => {
-    const app = await renderQuoted({
+    const app = await renderQuotedJob({
       settings: buildSettings({ currency: 'USD', unitSystem: 'imperial', paperSize: 'letter' }),
     });
     await openJob();
@@ -106,7 +106,7 @@ describe('Quote Preview', () => {
   });
 
   it('omits the logo once Pro has lapsed', async () => {
-    const app = await renderQuoted({
+    const app = await renderQuotedJob({
       settings: buildSettings({ logoFileName: 'logo.png' }),
       entitlement: { ...LIFETIME_ENTITLEMENT, expiresAt: '2027-01-01T00:00:00.000Z' },
     });
@@ -117,8 +117,8 @@ describe('Quote Preview', () => {
     expect(app.files.getLastRenderedHtml()).not.toContain('<img');
   });
 
-  it('says when the quote has expired', async () => {
-    const app = await renderQuoted();
+  it('reports when the quote has expired', async () => {
+    const app = await renderQuotedJob();
     app.clock.now = new Date('2027-03-01T10:00');
     await openJob();
 
@@ -128,7 +128,7 @@ describe('Quote Preview', () => {
   });
 
   it('shows an error for an unreadable snapshot', async () => {
-    await renderQuoted({ snapshots: [] });
+    await renderQuotedJob({ snapshots: [] });
     await openJob();
 
     await press('View quote');
@@ -136,9 +136,9 @@ describe('Quote Preview', () => {
     expect(screen.getByText(/^This quote could not be read/)).toBeOnTheScreen();
   });
 
-  it('says when a signature is unreadable', async () => {
+  it('reports when a signature is unreadable', async () => {
     const quotes = QUOTED_JOB.quotes.map((quote) => ({ ...quote, signedAt: TEST_NOW }));
-    await renderQuoted({ jobs: [{ ...QUOTED_JOB, quotes }] });
+    await renderQuotedJob({ jobs: [{ ...QUOTED_JOB, quotes }] });
 
     await openQuote();
 
@@ -148,7 +148,7 @@ describe('Quote Preview', () => {
 
 describe('an earlier revision', () => {
   async function openFirstOfTwoRevisions() {
-    const app = await renderQuoted({ rateCards: [buildRateCard({ pricePerM3: 50 })] });
+    const app = await renderQuotedJob({ rateCards: [buildRateCard({ pricePerM3: 50 })] });
     await openJob();
     await press('Update quote');
     await press('Back');
@@ -156,7 +156,7 @@ describe('an earlier revision', () => {
     return app;
   }
 
-  it('keeps its total after the rates rise', async () => {
+  it('keeps its total after a rate increase', async () => {
     const app = await openFirstOfTwoRevisions();
 
     expect(readHtmlText(app.files.getLastRenderedHtml())).toContain('Total €600.00');
@@ -169,7 +169,7 @@ describe('an earlier revision', () => {
     expect(screen.queryByRole('button', { name: 'Sign quote' })).toBeNull();
   });
 
-  it('leads to the latest revision', async () => {
+  it('navigates to the latest revision', async () => {
     const app = await openFirstOfTwoRevisions();
 
     await press('View latest');
@@ -181,7 +181,7 @@ describe('an earlier revision', () => {
 
 describe('Document Preview', () => {
   it('shares the storage inventory without issuing a quote', async () => {
-    const app = await renderDraft();
+    const app = await renderDraftJob();
     await openJob();
 
     await press(/^Storage unit/);
@@ -192,7 +192,7 @@ describe('Document Preview', () => {
   });
 
   it('names the crew sheet by the move date', async () => {
-    const app = await renderDraft({ jobs: [buildJobOfVolume(2, { moveDate: '2027-03-31' })] });
+    const app = await renderDraftJob({ jobs: [buildJobOfVolume(2, { moveDate: '2027-03-31' })] });
     await openJob();
     await press('Checklist');
     await press('More');

@@ -137,7 +137,7 @@ describe('with Pro', () => {
 });
 
 describe('without Pro', () => {
-  it('leads to Upgrade in place of adding a card', async () => {
+  it('navigates to Upgrade instead of adding a card', async () => {
     const readCards = await openRateCards({ rateCards: [STANDARD] });
 
     await press('Add rate card');

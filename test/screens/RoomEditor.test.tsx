@@ -21,13 +21,13 @@ async function runRowAction(rowName: RegExp, actionName: string) {
 }
 
 describe('Room Editor', () => {
-  it('says what to do in an empty room', async () => {
+  it('shows the empty state for a room without items', async () => {
     await renderRoom();
 
     expect(screen.getByText('No items yet')).toBeOnTheScreen();
   });
 
-  it('takes a switched-off item out of the total', async () => {
+  it('excludes a switched-off item from the total', async () => {
     await renderRoom({ items: ITEMS });
 
     await press('Moving Desk', 'switch');

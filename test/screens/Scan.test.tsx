@@ -17,8 +17,8 @@ import {
 } from '@/test/support/scanFlow';
 import type { PermissionStatus } from '@/types/scanner';
 
-async function renderWithPermission(status: PermissionStatus, answer?: PermissionStatus) {
-  const cameraPermission = createCameraPermission(status, answer);
+async function renderWithPermission(status: PermissionStatus, requestResult?: PermissionStatus) {
+  const cameraPermission = createCameraPermission(status, requestResult);
   const app = await renderJob({ services: { cameraPermission } });
   await startScan();
   return { ...app, cameraPermission };

@@ -51,7 +51,7 @@ describe('incidents', () => {
     expect(screen.getByLabelText('Walls: 0')).toBeOnTheScreen();
   });
 
-  it('offers Manual in place of Keep partial when a failure leaves nothing to keep', async () => {
+  it('offers Manual instead of Keep partial when a failure leaves nothing to keep', async () => {
     await renderScan({ incident: 'interrupted', result: 'empty' });
     await advanceTime(INCIDENT_DELAY_MS);
 
@@ -72,7 +72,7 @@ describe('incidents', () => {
     [{ capturedRoom: { walls: [] } }, 'Nothing captured'],
     [{ result: 'malformed' }, 'Could not read the scan'],
     [{ capturedRoom: 'text' }, 'Could not read the scan'],
-  ])('for %j shows "%s" and leads to Manual', async (scanner, title) => {
+  ])('for %j shows "%s" and navigates to Manual', async (scanner, title) => {
     const app = await renderScan(scanner);
     await advanceTime(INCIDENT_DELAY_MS);
     await press('Finish');

@@ -15,7 +15,7 @@ async function openSettings(rowName: RegExp | null, data: StoredData = {}) {
   return { ...app, readSettings: (): Promise<Settings> => readStoredTable(app, 'settings') };
 }
 
-describe('hub', () => {
+describe('Settings', () => {
   it('shows the free jobs in use', async () => {
     await openSettings(null, { jobs: [buildJob()] });
 
@@ -74,7 +74,7 @@ describe('company', () => {
     });
   });
 
-  it('leads to Upgrade in place of the picker without Pro', async () => {
+  it('navigates to Upgrade instead of the picker without Pro', async () => {
     const app = await openSettings(/^Company/);
 
     await press('Add logo');
@@ -126,7 +126,7 @@ describe('quotes', () => {
     });
   });
 
-  it('takes an emptied deposit as no deposit', async () => {
+  it('stores an empty deposit field as 0', async () => {
     const app = await openSettings(/^Quotes/, { settings: buildSettings({ depositPct: 30 }) });
 
     await typeText('Deposit', '');
@@ -175,7 +175,7 @@ describe('currency', () => {
     expect(screen.getByText('Example rates · £40.00 per m³')).toBeOnTheScreen();
   });
 
-  it('says when nothing matches', async () => {
+  it('reports when nothing matches', async () => {
     await openSettings(/^Currency/);
 
     await typeText('Search currencies', 'doubloon');

@@ -69,16 +69,16 @@ it('prints the signature and its date on the quote', async () => {
 it.each([
   ['Mark accepted', 'accepted'],
   ['Not now', 'quoted'],
-])('after "%s" the job is %s', async (answer, status) => {
+])('after "%s" the job is %s', async (buttonName, status) => {
   const app = await openSignature();
 
   await drawAndSign();
-  await press(answer);
+  await press(buttonName);
 
   expect(await app.readJob()).toMatchObject({ value: { status } });
 });
 
-it('returns straight to the signed quote for a job that is already accepted', async () => {
+it('returns directly to the signed quote for a job that is already accepted', async () => {
   await openSignature('accepted');
 
   await drawAndSign();
@@ -87,7 +87,7 @@ it('returns straight to the signed quote for a job that is already accepted', as
   expect(screen.queryByRole('button', { name: 'Sign quote' })).toBeNull();
 });
 
-it('keeps the drawing for another try when it cannot be stored', async () => {
+it('keeps the drawing for a retry when it cannot be stored', async () => {
   const app = await openSignature();
   app.repository.shouldFailWrites = true;
   await drawAndSign();

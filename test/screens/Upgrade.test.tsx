@@ -64,7 +64,7 @@ describe('offers', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
 
-  it('says that purchases are unavailable in a build without a store', async () => {
+  it('reports that purchases are unavailable in a build without a store', async () => {
     await openUpgrade({ outcome: 'unavailable' });
 
     expect(screen.getByText('Purchases are not available in this build')).toBeOnTheScreen();

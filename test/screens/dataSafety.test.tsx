@@ -43,7 +43,7 @@ describe('a count that is typed digit by digit', () => {
   });
 });
 
-it('does not let Undo bring back an emptied job past the free limit', async () => {
+it('does not let Undo restore an emptied job past the free limit', async () => {
   const app = await renderApp({ jobs: [buildJob(), buildJobOfVolume(1, { customerName: '' })] });
   await openJob('Unnamed job');
   fireEvent.press(screen.getByLabelText('Delete Living room', { includeHiddenElements: true }));

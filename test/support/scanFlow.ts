@@ -15,8 +15,8 @@ export async function startScan() {
   await press(/^Scan/);
 }
 
-export function createCameraPermission(status: PermissionStatus, answer = status) {
-  return { getStatus: jest.fn(async () => status), request: jest.fn(async () => answer) };
+export function createCameraPermission(status: PermissionStatus, requestResult = status) {
+  return { getStatus: jest.fn(async () => status), request: jest.fn(async () => requestResult) };
 }
 
 /** Launches the app with one job. `readRooms` reads that job's rooms from the repository. */

@@ -2,9 +2,21 @@ import { calculateItemVolume } from '@/domain/inventory/volume';
 import { createFormatter } from '@/utils/createFormatter';
 import { toStoredUnits } from '@/utils/units';
 
-const metric = createFormatter({ languageTag: 'en-IE', unitSystem: 'metric', currency: 'EUR' });
-const imperial = createFormatter({ languageTag: 'en-US', unitSystem: 'imperial', currency: 'USD' });
-const german = createFormatter({ languageTag: 'de-DE', unitSystem: 'metric', currency: 'EUR' });
+const metricFormatter = createFormatter({
+  languageTag: 'en-IE',
+  unitSystem: 'metric',
+  currency: 'EUR',
+});
+const imperialFormatter = createFormatter({
+  languageTag: 'en-US',
+  unitSystem: 'imperial',
+  currency: 'USD',
+});
+const germanFormatter = createFormatter({
+  languageTag: 'de-DE',
+  unitSystem: 'metric',
+  currency: 'EUR',
+});
 
 it.each([
   ['formatVolume', 5.28, '5.28 m³', '186.5 cu ft'],
@@ -15,23 +27,26 @@ it.each([
   ['formatWeight', 2240, '2,240 kg', '4,938 lb'],
   ['formatMoney', 2520.48, '€2,520.48', '$2,520.48'],
 ] as const)('%s prints %d as %s and as %s', (method, value, metricText, imperialText) => {
-  expect([metric[method](value), imperial[method](value)]).toEqual([metricText, imperialText]);
+  expect([metricFormatter[method](value), imperialFormatter[method](value)]).toEqual([
+    metricText,
+    imperialText,
+  ]);
 });
 
 it('rounds half a cent up', () => {
-  expect(metric.formatMoney(1.005)).toBe('€1.01');
+  expect(metricFormatter.formatMoney(1.005)).toBe('€1.01');
 });
 
 it('prints no sign for a negative amount that rounds to 0', () => {
-  expect(metric.formatMoney(-0.001)).toBe('€0.00');
+  expect(metricFormatter.formatMoney(-0.001)).toBe('€0.00');
 });
 
 it('prints an amount in another currency with the decimals of that currency', () => {
-  expect(imperial.formatMoney(16535, 'JPY')).toBe('¥16,535');
+  expect(imperialFormatter.formatMoney(16535, 'JPY')).toBe('¥16,535');
 });
 
 it('prints a rate with up to 4 decimals in the display units', () => {
-  expect(imperial.formatRate(40, 'volumeRate')).toBe('$1.1327');
+  expect(imperialFormatter.formatRate(40, 'volumeRate')).toBe('$1.1327');
 });
 
 it('prints an item of 48 × 12 × 12 in as typed, and as 4 cu ft', () => {
@@ -39,12 +54,12 @@ it('prints an item of 48 × 12 × 12 in as typed, and as 4 cu ft', () => {
   const lengthCm = toStoredUnits(48, 'dimension', 'imperial');
   const item = { lengthCm, widthCm: footCm, heightCm: footCm, qty: 1 };
 
-  expect(imperial.formatDimensions(item)).toBe('48 × 12 × 12 in');
-  expect(imperial.formatVolume(calculateItemVolume(item))).toBe('4 cu ft');
+  expect(imperialFormatter.formatDimensions(item)).toBe('48 × 12 × 12 in');
+  expect(imperialFormatter.formatVolume(calculateItemVolume(item))).toBe('4 cu ft');
 });
 
 it('follows the locale for numbers', () => {
-  expect(german.formatTotalVolume(1250.5)).toBe('1.250,5 m³');
+  expect(germanFormatter.formatTotalVolume(1250.5)).toBe('1.250,5 m³');
 });
 
 it.each([
@@ -55,5 +70,5 @@ it.each([
   ['day', '02'],
   ['month', 'Mar'],
 ] as const)('prints a %s date in English in any locale', (style, expected) => {
-  expect(german.formatDate('2027-03-02', style)).toBe(expected);
+  expect(germanFormatter.formatDate('2027-03-02', style)).toBe(expected);
 });

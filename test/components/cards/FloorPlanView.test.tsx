@@ -38,7 +38,7 @@ it('marks every piece of the selected row', () => {
   expect(screen.getAllByRole('button', { selected: true })).toHaveLength(4);
 });
 
-it('says that a switched-off piece is not moving', () => {
+it('reports that a switched-off piece is not moving', () => {
   renderPlan();
 
   expect(screen.getByRole('button', { name: 'On the plan: Toilet, not moving' })).toBeOnTheScreen();

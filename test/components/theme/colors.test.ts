@@ -17,21 +17,21 @@ function calculateContrast(first: string, second: string) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function combineColors(foregrounds: ColorPair[0][], backgrounds: ColorPair[1][]) {
+function createColorPairs(foregrounds: ColorPair[0][], backgrounds: ColorPair[1][]) {
   return foregrounds.flatMap((foreground) =>
     backgrounds.map((background): ColorPair => [foreground, background]),
   );
 }
 
 const TEXT_PAIRS: ColorPair[] = [
-  ...combineColors(
+  ...createColorPairs(
     ['text', 'textSecondary', 'icon', 'success', 'warning', 'info', 'danger'],
     ['background', 'surface', 'surfaceMuted', 'surfaceWarm'],
   ),
   ...Object.values(TONES).flatMap(({ text, fill }) =>
-    combineColors([text, 'text', 'textSecondary'], [fill]),
+    createColorPairs([text, 'text', 'textSecondary'], [fill]),
   ),
-  ...combineColors(
+  ...createColorPairs(
     ['onHeader', 'onHeaderSecondary', 'accentOnHeader'],
     ['header', 'headerControl'],
   ),

@@ -23,7 +23,7 @@ function parseText(text: string) {
   return parseFile(text, () => {});
 }
 
-function expectDamage(defect: string) {
+function buildDamagedResult(defect: string) {
   return { problem: { title: 'The file is damaged', message: expect.stringContaining(defect) } };
 }
 
@@ -49,7 +49,7 @@ describe('an intact file', () => {
     expect(await parseText(toFileText(file))).toEqual({ file });
   });
 
-  it('loses an entitlement and a sensor flag that were added to it', async () => {
+  it('drops an entitlement and a sensor flag that were added to it', async () => {
     const settings = { ...FILE.settings, hasDepthSensor: true };
     const text = JSON.stringify({ ...FILE, settings, entitlement: { isPro: true } });
 
@@ -58,7 +58,7 @@ describe('an intact file', () => {
 });
 
 describe('a refused file', () => {
-  it('is incomplete when it is cut at any length', async () => {
+  it('is incomplete when it is truncated at any length', async () => {
     for (let length = 0; length < TEXT.trimEnd().length; length += 1) {
       expect(await parseText(TEXT.slice(0, length))).toEqual({ problem: PROBLEMS.truncated });
     }
@@ -94,13 +94,15 @@ describe('a refused file', () => {
     ['no list of jobs', { jobs: null }],
     ['a job twice', { jobs: [BUNDLE, BUNDLE] }],
   ])('is damaged: %s', async (defect, changes) => {
-    expect(await parseText(JSON.stringify({ ...FILE, ...changes }))).toEqual(expectDamage(defect));
+    expect(await parseText(JSON.stringify({ ...FILE, ...changes }))).toEqual(
+      buildDamagedResult(defect),
+    );
   });
 
   it('is damaged when a shared job file holds a second job', async () => {
     const file = { ...buildJobFile(BUNDLE), jobs: [BUNDLE, buildSignedBundle()] };
 
-    expect(await parseText(toFileText(file))).toEqual(expectDamage('exactly one job'));
+    expect(await parseText(toFileText(file))).toEqual(buildDamagedResult('exactly one job'));
   });
 
   const item = buildItem();
@@ -125,6 +127,6 @@ describe('a refused file', () => {
   ])('is damaged when its last job %s', async (defect, changes) => {
     const file = buildBackupFile([buildSignedBundle(), { ...BUNDLE, ...changes }]);
 
-    expect(await parseText(toFileText(file))).toEqual(expectDamage(`Job 2 ${defect}`));
+    expect(await parseText(toFileText(file))).toEqual(buildDamagedResult(`Job 2 ${defect}`));
   });
 });

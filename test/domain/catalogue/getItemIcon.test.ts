@@ -10,7 +10,7 @@ describe('getItemIcon', () => {
     expect(getItemIcon(buildItem({ category: 'fixture', name: 'Toilet' }))).toBe('toilet');
   });
 
-  it('falls back to the category for an own entry', () => {
+  it('falls back to the category for a custom piece', () => {
     const item = buildItem({ category: 'wardrobe', catalogueId: 'custom-1' });
 
     expect(getItemIcon(item)).toBe('wardrobe-outline');

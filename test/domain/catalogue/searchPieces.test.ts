@@ -28,7 +28,7 @@ describe('searchPieces', () => {
     expect(searchNames('MÍCROWAVE')).toEqual(['Microwave']);
   });
 
-  it('ignores accents in an own entry', () => {
+  it('ignores accents in a custom piece', () => {
     expect(searchNames('etagere')).toEqual(['Étagère']);
   });
 
@@ -40,7 +40,7 @@ describe('searchPieces', () => {
     expect(searchNames('armchair')).toEqual(['Armchair', 'Recliner']);
   });
 
-  it('returns nothing for scattered letters', () => {
+  it('does not match non-adjacent letters', () => {
     expect(searchNames('sfa')).toEqual([]);
   });
 });

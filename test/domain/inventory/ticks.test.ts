@@ -13,7 +13,7 @@ it('removes the tick of a ticked unit', () => {
   expect(toggleTick(TICKS, 2, NOW)).toEqual([[0, 20]]);
 });
 
-it('grows by ticking the lowest free indexes', () => {
+it('grows by ticking the lowest unticked indexes', () => {
   expect(resizeTicks(TICKS, 4, NOW)).toEqual([...TICKS, [1, 100], [3, 100]]);
 });
 

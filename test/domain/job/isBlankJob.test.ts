@@ -19,6 +19,6 @@ it.each<Partial<Job>>([
   { packing: true },
   { rooms: [buildRoom()] },
   { extraCharges: [{ id: 'piano', label: 'Piano', qty: 1, unitPrice: 350 }] },
-])('treats entry %# as entered', (fields) => {
+])('treats a job with the fields of case %# as not blank', (fields) => {
   expect(isBlankJob({ ...newJob, ...fields })).toBe(false);
 });

@@ -6,7 +6,7 @@ const PIANO = buildItem({ catalogueId: 'grand-piano' });
 const SATURDAY = '2027-02-06';
 
 /** Reviews a complete job with the given changes. */
-function listFindings({ room = {}, job = {}, rateCard = {}, settings = {} }) {
+function listFindingKinds({ room = {}, job = {}, rateCard = {}, settings = {} }) {
   const rooms = [buildRoom({ type: 'garage', boxesMedium: 5, items: [buildItem()], ...room })];
   return reviewJob(
     buildJob({ distanceKm: 10, rooms, ...job }),
@@ -17,7 +17,7 @@ function listFindings({ room = {}, job = {}, rateCard = {}, settings = {} }) {
 
 describe('reviewJob', () => {
   it('finds nothing in a complete job', () => {
-    expect(listFindings({})).toEqual([]);
+    expect(listFindingKinds({})).toEqual([]);
   });
 
   it.each([
@@ -32,7 +32,7 @@ describe('reviewJob', () => {
     ['exampleRates', { rateCard: { isExample: true } }],
     ['noCompanyName', { settings: { companyName: '' } }],
   ])('finds %s', (kind, changes) => {
-    expect(listFindings(changes)).toEqual([kind]);
+    expect(listFindingKinds(changes)).toEqual([kind]);
   });
 
   it.each([
@@ -50,12 +50,12 @@ describe('reviewJob', () => {
       },
     ],
   ])('finds no missing charge for %s', (_title, changes) => {
-    expect(listFindings(changes)).toEqual([]);
+    expect(listFindingKinds(changes)).toEqual([]);
   });
 
-  it('leaves out a dismissed finding', () => {
-    expect(listFindings({ job: { distanceKm: 0, dismissedFindingIds: ['noDistance'] } })).toEqual(
-      [],
-    );
+  it('omits a dismissed finding', () => {
+    expect(
+      listFindingKinds({ job: { distanceKm: 0, dismissedFindingIds: ['noDistance'] } }),
+    ).toEqual([]);
   });
 });

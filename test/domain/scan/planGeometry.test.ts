@@ -33,13 +33,13 @@ function getWallCoordinates(aspectRatio: number) {
   return { startX, startY, endX, endY };
 }
 
-it('turns a plan by 90° when that fills the aspect ratio better', () => {
+it('rotates a plan by 90° when that fills the aspect ratio better', () => {
   const { startX, endX } = getWallCoordinates(2);
 
   expect(Math.abs(endX - startX)).toBeCloseTo(600);
 });
 
-it('leaves a plan upright when it already fits the aspect ratio', () => {
+it('does not rotate a plan when it already fits the aspect ratio', () => {
   const { startY, endY } = getWallCoordinates(0.5);
 
   expect(endY - startY).toBeCloseTo(600);

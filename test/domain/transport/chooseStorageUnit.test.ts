@@ -1,7 +1,11 @@
 import { chooseStorageUnit, describeStorageUnit } from '@/domain/transport/chooseStorageUnit';
 import { createFormatter } from '@/utils/createFormatter';
 
-const imperial = createFormatter({ languageTag: 'en-US', unitSystem: 'imperial', currency: 'USD' });
+const formatter = createFormatter({
+  languageTag: 'en-US',
+  unitSystem: 'imperial',
+  currency: 'USD',
+});
 
 it.each([
   [12, 'solid', '53 sq ft', '75 sq ft'],
@@ -11,6 +15,6 @@ it.each([
 ] as const)('fits %d m³ (%s) on %s, in %s', (volumeM3, packing, requiredArea, unitSize) => {
   const unit = chooseStorageUnit(volumeM3, packing);
 
-  expect(imperial.formatArea(unit.requiredAreaM2)).toBe(requiredArea);
-  expect(describeStorageUnit(unit, imperial)).toBe(unitSize);
+  expect(formatter.formatArea(unit.requiredAreaM2)).toBe(requiredArea);
+  expect(describeStorageUnit(unit, formatter)).toBe(unitSize);
 });

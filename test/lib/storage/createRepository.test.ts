@@ -171,7 +171,7 @@ it('keeps a snapshot of this launch whose job is not stored yet', async () => {
   expect(storage.disk.has(snapshotKey)).toBe(true);
 });
 
-it('archives the text of a table under a key that clean-up leaves alone', async () => {
+it('archives the text of a table under a key that deleteOrphans keeps', async () => {
   const { storage, repository } = await launchWithJobs();
   storage.disk.set('settings', '{"damaged');
 

@@ -52,7 +52,7 @@ describe('a backup', () => {
     expect(JSON.parse(await phone.exportBackup()).jobs).toEqual([BUNDLE]);
   });
 
-  it('counts everything unreadable that it leaves out', async () => {
+  it('counts everything unreadable that it omits', async () => {
     const storage = new FakeStorage(
       new Map([
         ['job:a', '{'],
@@ -69,7 +69,7 @@ describe('a backup', () => {
     );
   });
 
-  it('can be restored although it leaves out a snapshot', async () => {
+  it('can be restored although it omits a snapshot', async () => {
     const phone = await launchPhone({ jobs: [BUNDLE.job] });
     const newPhone = await launchPhone();
     await newPhone.restoreFile(await phone.exportBackup());
@@ -97,7 +97,7 @@ describe('a backup', () => {
     expect(selectSettings(phone.getState()).lastBackupAt).toBe(expectedDate);
   });
 
-  it('says why its file could not be written', async () => {
+  it('reports why its file could not be written', async () => {
     const phone = await launchPhone();
     phone.files.writeJsonFile = () => Promise.reject(new Error('ENOSPC'));
 
@@ -125,7 +125,7 @@ describe('a shared job', () => {
     expect(phone.files.savedFiles).toMatchObject([{ name: 'Roomtally-job-Lena-Hartmann.json' }]);
   });
 
-  it('names the unreadable documents that it leaves out', async () => {
+  it('names the unreadable documents that it omits', async () => {
     const phone = await launchPhone({ jobs: [BUNDLE.job], snapshots: BUNDLE.snapshots });
     await phone.shareJob(JOB_ID);
 

@@ -2,7 +2,7 @@ import { confirmItem, moveItem, toggleItem } from '@/redux/thunks/items';
 import { buildItem } from '@/test/builders';
 import { launchRoom } from '@/test/support/launchRoom';
 
-describe('a doubtful detection', () => {
+describe('a detection with needsCheck', () => {
   it.each([
     ['confirmItem', confirmItem, true],
     ['toggleItem', toggleItem, false],

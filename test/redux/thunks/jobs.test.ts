@@ -48,7 +48,7 @@ describe('a new job', () => {
     expect(selectJobIds((await restartStore()).getState())).toEqual([blankJob.id, job.id]);
   });
 
-  it('frees its slot again when its only entry is erased', async () => {
+  it('stops counting toward the job limit when its only entry is erased', async () => {
     const { store, restartStore } = await launchStore();
     store.dispatch(addJob(blankJob));
     store.dispatch(renameJob(blankJob.id, 'O'));
@@ -85,7 +85,7 @@ describe('discardBlankJobs', () => {
 });
 
 describe('openJob', () => {
-  it('is what loads a document into memory', async () => {
+  it('loads the document into memory', async () => {
     const store = await (await launchStore({ jobs: [job] })).restartStore();
     expect(selectJobLoadStatus(store.getState(), job.id)).toBe('loading');
 
@@ -107,7 +107,7 @@ describe('openJob', () => {
     expect(selectJobSummary(store.getState(), job.id)?.customerName).toBe(job.customerName);
   });
 
-  it('does not bring back a job that is deleted during the read', async () => {
+  it('does not restore a job that is deleted during the read', async () => {
     const store = await (await launchStore({ jobs: [job] })).restartStore();
 
     const opening = store.dispatch(openJob(job.id));

@@ -68,9 +68,10 @@ describe('a signature whose job write fails', () => {
     const phone = await launchPhone(toStoredData(BUNDLE));
     await updateQuote(phone);
     const quoteId = (await readLatestQuote(phone)).id;
-    const sign = () => phone.dispatch(signQuote({ jobId: JOB_ID, quoteId }, SIGNATURE_DRAWING));
+    const signRevision = () =>
+      phone.dispatch(signQuote({ jobId: JOB_ID, quoteId }, SIGNATURE_DRAWING));
     const writeJob = jest.spyOn(phone.repository, 'writeJob').mockRejectedValue(new Error('Full'));
-    return { phone, writeJob, quoteId, sign, isSigned: await sign() };
+    return { phone, writeJob, quoteId, signRevision, isSigned: await signRevision() };
   }
 
   it('is not reported as signed', async () => {
@@ -84,10 +85,10 @@ describe('a signature whose job write fails', () => {
   });
 
   it('is signed by the next call once the write succeeds', async () => {
-    const { writeJob, sign } = await failSigning();
+    const { writeJob, signRevision } = await failSigning();
     writeJob.mockRestore();
 
-    expect(await sign()).toBe(true);
+    expect(await signRevision()).toBe(true);
   });
 });
 

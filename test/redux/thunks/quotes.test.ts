@@ -83,7 +83,7 @@ describe('issueQuote', () => {
     });
   });
 
-  it('leaves the status of an accepted job alone', async () => {
+  it('leaves the status of an accepted job unchanged', async () => {
     const { store } = await launchWithJob({ status: 'accepted' });
 
     await issueRevision(store);

@@ -189,7 +189,7 @@ describe('rate cards with the same id and other rates', () => {
     expect(selectRateCards(office.getState())).toEqual([buildRateCard()]);
   });
 
-  it('do not take back the jobs of a card that the phone has deleted', async () => {
+  it('do not reassign the jobs of a card that the phone has deleted', async () => {
     const card = buildRateCard({ id: 'new', pricePerM3: 50, replacedCardIds: ['standard'] });
     const phone = await launchPhone({ ...OWN_DATA, rateCards: [card] });
     await phone.restoreFile(BACKUP_TEXT);

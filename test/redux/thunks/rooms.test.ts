@@ -65,7 +65,7 @@ describe('addBoxEstimate', () => {
 });
 
 describe('removeBox', () => {
-  it('takes a small box once the medium ones are gone', async () => {
+  it('removes a small box once the medium count is 0', async () => {
     const { store, reference, getRoom } = await launchRoom({
       boxesSmall: 2,
       boxesMedium: 1,
@@ -101,7 +101,7 @@ describe('duplicateRoom', () => {
     expect(copy?.items).toEqual([{ ...item, id: expect.not.stringMatching(item.id) }]);
   });
 
-  it('points each plan piece at the copy of its item', async () => {
+  it('links each plan piece to the copy of its item', async () => {
     const room = buildScannedRoom();
     const { store, reference } = await launchRoom(room);
     const getItemIndexes = ({ floorPlan, items }: typeof room) =>

@@ -74,7 +74,7 @@ describe.each([
     expect(repository.tables.get('settings')).toBe(text);
   });
 
-  it('refuses a quote number, and says why', async () => {
+  it('refuses a quote number, and reports why', async () => {
     const { store } = await launchDamagedStore();
 
     expect(await store.dispatch(reserveQuoteNumber())).toBeNull();
