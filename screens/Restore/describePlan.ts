@@ -11,7 +11,7 @@ const SECTIONS: { outcome: JobOutcome; title: string; note?: string }[] = [
   {
     outcome: 'conflict',
     title: 'Changed in both places',
-    note: 'Keep both adds the file’s version as a restored copy. Quotes and signatures from both are kept either way.',
+    note: 'Keep both adds the file’s version as a restored copy. Every choice keeps all quotes. If both signed the same quote, only Keep both keeps the file’s signature too.',
   },
   { outcome: 'replace', title: 'To update', note: 'The file has a newer version.' },
   {
