@@ -24,7 +24,8 @@ interface StepperProps {
   hint?: string;
   value: number;
   range: NumberRange;
-  onChange(value: number): void;
+  /** Returning false refuses the value. */
+  onChange(value: number): unknown;
 }
 
 /** A whole number with minus and plus buttons, since the iOS number pad has no minus key. */

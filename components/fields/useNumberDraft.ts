@@ -6,10 +6,10 @@ import { formatNumberInput, readNumberInput, type NumberInputRules } from '@/uti
 export interface NumberDraftOptions extends NumberInputRules {
   /** In stored (metric) units. */
   value: number | null;
-  /** Called with each valid value, in stored units. */
-  onChange(value: number): void;
+  /** Called with each valid value, in stored units. Returning false refuses it. */
+  onChange(value: number): unknown;
   /** Makes empty text valid. Required when `value` can be null. */
-  onClear?(): void;
+  onClear?(): unknown;
 }
 
 interface NumberDraft {
@@ -23,10 +23,11 @@ interface Edit {
   text: string;
   error: string | null;
   initialValue: number | null;
+  savedValue: number | null;
 }
 
 /**
- * Saves each valid draft. An invalid draft restores the value from before the edit at once, so
+ * Saves each valid draft. An invalid or refused draft restores the value from before the edit at once, so
  * typing 1200 into a field limited to 1000 never leaves 120 behind.
  */
 export function useNumberDraft({
@@ -36,22 +37,29 @@ export function useNumberDraft({
   ...rules
 }: NumberDraftOptions): NumberDraft {
   const formatter = useFormatter();
-  const [edit, setEdit] = useState<Edit | null>(null);
+  const [lastEdit, setEdit] = useState<Edit | null>(null);
+  // A tap on a button does not blur the field, so a value that the button sets ends the edit.
+  // A cleared field may be stored as 0.
+  const edit = lastEdit && (lastEdit.savedValue ?? 0) === (value ?? 0) ? lastEdit : null;
 
-  function saveValue(newValue: number | null): void {
-    if (newValue === value) return;
-    if (newValue === null) onClear?.();
-    else onChange(newValue);
+  /** Returns false when `newValue` is refused. */
+  function saveValue(newValue: number | null): boolean {
+    if (newValue === value) return true;
+    return (newValue === null ? onClear?.() : onChange(newValue)) !== false;
   }
 
   function changeText(text: string): void {
     const initialValue = edit ? edit.initialValue : value;
     const result =
       onClear && text.trim() === '' ? { value: null } : readNumberInput(text, rules, formatter);
-    const isValid = 'value' in result;
 
-    setEdit({ text, initialValue, error: isValid ? null : result.error });
-    saveValue(isValid ? result.value : initialValue);
+    if ('value' in result && saveValue(result.value)) {
+      setEdit({ text, initialValue, savedValue: result.value, error: null });
+      return;
+    }
+    saveValue(initialValue);
+    // The owner of a refused value gives the reason, and the field returns to the stored value.
+    setEdit('error' in result ? { text, initialValue, savedValue: initialValue, ...result } : null);
   }
 
   return {

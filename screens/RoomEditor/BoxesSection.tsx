@@ -47,8 +47,11 @@ export function BoxesSection({ reference }: { reference: RoomReference }): React
             value={boxCounts[BOX_COUNT_FIELDS[size]]}
             range={RANGES.boxCount}
             onChange={(boxCount) => {
-              dispatch(updateRoom(reference, { [BOX_COUNT_FIELDS[size]]: boxCount }));
+              const isSaved = dispatch(
+                updateRoom(reference, { [BOX_COUNT_FIELDS[size]]: boxCount }),
+              );
               restoreTicks(getBoxRowId(reference.roomId, size));
+              return isSaved;
             }}
           />
         ))}
