@@ -10,7 +10,7 @@ import {
   toStoredData,
 } from '../builders/backups';
 import { MemoryRepository } from '../fakes/MemoryRepository';
-import { press, pressButtonTwice, renderApp } from '../support/renderApp';
+import { flushUpdates, press, pressButtonTwice, renderApp } from '../support/renderApp';
 import type { StoredData } from '../support/seedRepository';
 
 const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
@@ -143,7 +143,9 @@ describe('Restore', () => {
     await press('Restore backup');
     expect(screen.getByRole('heading', { name: 'The restore did not finish' })).toBeOnTheScreen();
     app.repository.shouldFailWrites = false;
-    await press('Retry');
+    // The second Retry belongs to the toast of the failed save.
+    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]!);
+    await flushUpdates();
     await press('Restore backup');
 
     expect(screen.getByText('1 job added.')).toBeOnTheScreen();
