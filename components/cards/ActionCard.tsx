@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { createStyles, RADII, SPACING } from '@/components/theme';
 import type { IconName } from '@/types/icon';
-
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
-import { createStyles, RADII, SPACING } from '../theme';
 
 interface ActionCardProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useFormatter } from '@/components/format/useFormatter';
 import { getItemIcon } from '@/domain/catalogue/getItemIcon';
 import { calculateItemVolume } from '@/domain/inventory/volume';
 import type { Piece } from '@/types/item';
 
-import { useFormatter } from '../format/useFormatter';
 import { CounterTile, type CounterTileProps } from './CounterTile';
 
 interface PieceTileProps extends Omit<CounterTileProps, 'name' | 'icon' | 'caption'> {

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { SPACING, useColors } from '@/components/theme';
 import type { Progress } from '@/types/backup';
 import { formatCount } from '@/utils/formatCount';
-
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { ProgressBar } from '../common/ProgressBar';
-import { useAnnouncement } from '../common/useAnnouncement';
 
 interface ProgressCardProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '@/components/format/useFormatter';
 import { getUnitSymbol } from '@/utils/units';
 
-import { useFormatter } from '../format/useFormatter';
 import { AppText } from './AppText';
 
 interface VolumeTotalProps {

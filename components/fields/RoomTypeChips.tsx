@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { Chip } from '@/components/common/Chip';
+import { ChipGroup } from '@/components/common/ChipRow';
 import { ROOM_TYPES } from '@/data/roomTypes';
 import { roomTypeSchema, type RoomType } from '@/types/room';
-
-import { Chip } from '../common/Chip';
-import { ChipGroup } from '../common/ChipRow';
 
 interface RoomTypeChipsProps {
   /** Without it, each chip is a button with an icon. */

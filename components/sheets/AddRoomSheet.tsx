@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
+import { ActionCard } from '@/components/cards/ActionCard';
+import { AppText } from '@/components/common/AppText';
+import { Notice } from '@/components/common/Notice';
+import { RoomTypeChips } from '@/components/fields/RoomTypeChips';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import type { AddRoomSheetProps } from '@/types/addRoom';
 import type { RoomSource, RoomType } from '@/types/room';
 
-import { ActionCard } from '../cards/ActionCard';
-import { AppText } from '../common/AppText';
-import { Notice } from '../common/Notice';
-import { RoomTypeChips } from '../fields/RoomTypeChips';
-import { SegmentedControl } from '../fields/SegmentedControl';
 import { Sheet } from './Sheet';
 
 const SOURCE_OPTIONS = [

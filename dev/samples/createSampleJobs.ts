@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { EXAMPLE_RATE_CARD } from '@/data/defaults';
+import { LIVING_ROOM } from '@/dev/scanner/livingRoom';
 import { getPieces } from '@/domain/catalogue/getPieces';
 import { getPieceFields } from '@/domain/catalogue/pieceRows';
 import { getChecklistRows } from '@/domain/inventory/checklistRows';
@@ -15,7 +16,6 @@ import type { Job } from '@/types/job';
 import type { Room } from '@/types/room';
 import { addCalendarDays, toCalendarDate } from '@/utils/dates';
 
-import { LIVING_ROOM } from '../scanner/livingRoom';
 import { SAMPLES, type Sample, type SampleItem } from './samples';
 
 function createItems([pieceId, qty = 1, fields]: SampleItem, id: string): Item[] {

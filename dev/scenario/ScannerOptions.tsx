@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/fields/FieldError';
 import { SwitchRow } from '@/components/fields/Switch';
+import type { ScannerScenario } from '@/dev/scanner/scannerScenario';
 import type { FileStorage } from '@/types/files';
 
-import type { ScannerScenario } from '../scanner/scannerScenario';
 import { OptionGroup } from './OptionGroup';
 
 interface ScannerOptionsProps {

@@ -1,11 +1,11 @@
+import { FakeBilling } from '@/dev/FakeBilling';
+import { createFakeRoomScanner } from '@/dev/scanner/FakeRoomScanner';
+import { waitForDuration } from '@/dev/waitForDuration';
 import { createRepository } from '@/lib/storage/createRepository';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { PermissionStatus } from '@/types/scanner';
 import type { Services } from '@/types/services';
 
-import { FakeBilling } from '../FakeBilling';
-import { createFakeRoomScanner } from '../scanner/FakeRoomScanner';
-import { waitForDuration } from '../waitForDuration';
 import type { ScenarioStore } from './loadScenarioStore';
 import type { Scenario } from './scenario';
 

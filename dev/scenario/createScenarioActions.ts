@@ -1,11 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 
+import { createSampleJobs } from '@/dev/samples/createSampleJobs';
 import { createRepository } from '@/lib/storage/createRepository';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { StoreEntitlement } from '@/types/billing';
 import type { Services } from '@/types/services';
 
-import { createSampleJobs } from '../samples/createSampleJobs';
 import type { ScenarioStore } from './loadScenarioStore';
 import { SCENARIO_KEY } from './scenario';
 

@@ -1,9 +1,8 @@
 import * as z from 'zod/mini';
 
+import { billingOutcomeSchema, NO_PURCHASE } from '@/dev/FakeBilling';
+import { DEFAULT_SCANNER_SCENARIO, scannerScenarioSchema } from '@/dev/scanner/scannerScenario';
 import { storeEntitlementSchema } from '@/types/billing';
-
-import { billingOutcomeSchema, NO_PURCHASE } from '../FakeBilling';
-import { DEFAULT_SCANNER_SCENARIO, scannerScenarioSchema } from '../scanner/scannerScenario';
 
 export const SCENARIO_KEY = 'dev-scenario';
 

@@ -1,8 +1,7 @@
+import { checkJobLimits } from '@/domain/job/checkJobLimits';
 import type { FileHeader, JobBundle } from '@/types/backup';
 import { MAX_DOCUMENT_BYTES } from '@/types/limits';
 import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
-
-import { checkJobLimits } from '../job/checkJobLimits';
 
 /** Room for the version envelope that storage puts around a document. */
 const ENVELOPE_BYTES = 100;

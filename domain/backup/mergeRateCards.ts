@@ -1,13 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { EXAMPLE_RATE_CARD } from '@/data/defaults';
+import { findRateCard } from '@/domain/pricing/findRateCard';
 import type { BackupFile } from '@/types/backup';
 import type { Job } from '@/types/job';
 import type { RateCard } from '@/types/price';
 import type { Source } from '@/types/restore';
 import { hashText } from '@/utils/hashText';
 
-import { findRateCard } from '../pricing/findRateCard';
 import { markName } from './markName';
 
 export interface RateCardMerge {

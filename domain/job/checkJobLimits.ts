@@ -1,9 +1,8 @@
+import { countBoxes } from '@/domain/inventory/boxes';
 import type { Job } from '@/types/job';
 import { JOB_LIMITS } from '@/types/limits';
 import type { Room } from '@/types/room';
 import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
-
-import { countBoxes } from '../inventory/boxes';
 
 interface JobLimit {
   max: number;

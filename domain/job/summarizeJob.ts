@@ -1,8 +1,7 @@
+import { countLoadedUnits, getChecklistRows } from '@/domain/inventory/checklistRows';
+import { calculateItemsVolume, countPieces } from '@/domain/inventory/volume';
 import type { Job, JobSummary } from '@/types/job';
 import type { BoxCounts } from '@/types/room';
-
-import { countLoadedUnits, getChecklistRows } from '../inventory/checklistRows';
-import { calculateItemsVolume, countPieces } from '../inventory/volume';
 
 function sumBoxes(job: Job, field: keyof BoxCounts): number {
   return job.rooms.reduce((boxCount, room) => boxCount + room[field], 0);

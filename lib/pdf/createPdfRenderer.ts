@@ -4,9 +4,9 @@ import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
 import { PAGE_MARGIN_PT, PAGE_SIZES } from '@/data/paper';
+import { getJobDirectory, prepareFile } from '@/lib/files/directories';
 import type { AppFile, PdfRenderer, PdfRequest } from '@/types/files';
 
-import { getJobDirectory, prepareFile } from '../files/directories';
 import { addPageMargin } from './pageLayout';
 
 const RENDER_TIMEOUT_MS = 60_000;

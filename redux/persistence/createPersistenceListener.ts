@@ -1,9 +1,8 @@
 import type { Middleware } from '@reduxjs/toolkit';
 
+import { removeJob, setJob } from '@/redux/slices/jobs';
+import type { RootState, ThunkContext } from '@/redux/types';
 import { TABLE_NAMES } from '@/types/repository';
-
-import { removeJob, setJob } from '../slices/jobs';
-import type { RootState, ThunkContext } from '../types';
 
 /** Returns the middleware that queues a repository write for each change of a job or table. */
 export function createPersistenceListener(context: ThunkContext): Middleware<object, RootState> {

@@ -1,6 +1,6 @@
+import type { RootState } from '@/redux/types';
 import type { Job, Tick } from '@/types/job';
 
-import type { RootState } from '../types';
 import { selectJob, selectJobSummary } from './jobs';
 
 const NO_TICKS: Tick[] = [];

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { calculateRoomVolume } from '@/domain/inventory/volume';
+import type { RootState } from '@/redux/types';
 import type { Item } from '@/types/item';
 import type { ItemReference, RoomReference } from '@/types/job';
 import type { BoxCounts } from '@/types/room';
 
-import type { RootState } from '../types';
 import { selectRoom } from './jobs';
 import { selectBoxSizes } from './tables';
 

@@ -1,11 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { summarizeJob } from '@/domain/job/summarizeJob';
+import type { JobListEntry } from '@/redux/slices/jobs';
+import type { RootState } from '@/redux/types';
 import type { Job, JobSummary, RoomReference } from '@/types/job';
 import type { Room } from '@/types/room';
-
-import type { JobListEntry } from '../slices/jobs';
-import type { RootState } from '../types';
 
 export type JobLoadStatus = 'loading' | 'ready' | 'missing' | 'unreadable';
 

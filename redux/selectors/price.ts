@@ -2,9 +2,9 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { calculateJobVolume } from '@/domain/inventory/volume';
 import { priceJob } from '@/domain/pricing/priceJob';
+import type { RootState } from '@/redux/types';
 import type { RateCard } from '@/types/price';
 
-import type { RootState } from '../types';
 import { selectJob } from './jobs';
 import { selectBoxSizes, selectRateCard, selectSettings } from './tables';
 

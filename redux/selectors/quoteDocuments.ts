@@ -1,8 +1,8 @@
+import type { QuoteDocuments } from '@/redux/slices/quotes';
+import type { RootState } from '@/redux/types';
 import type { QuoteReference, QuoteSummary } from '@/types/job';
 import type { QuoteSnapshot, Signature } from '@/types/quote';
 
-import type { QuoteDocuments } from '../slices/quotes';
-import type { RootState } from '../types';
 import { selectJob } from './jobs';
 
 export type DocumentLoadStatus = 'loading' | 'ready' | 'unreadable';

@@ -3,9 +3,9 @@ import isEqual from 'fast-deep-equal';
 
 import { buildQuoteContent, buildQuotedRoom } from '@/domain/quote/buildQuoteContent';
 import { isQuoteExpired } from '@/domain/quote/isQuoteExpired';
+import type { RootState } from '@/redux/types';
 import type { QuoteSummary } from '@/types/job';
 
-import type { RootState } from '../types';
 import { selectJob } from './jobs';
 import { selectJobPrice, selectJobRateCard } from './price';
 import { selectSnapshot, selectSnapshotLoadStatus } from './quoteDocuments';

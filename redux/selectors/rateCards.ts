@@ -1,4 +1,5 @@
-import type { RootState } from '../types';
+import type { RootState } from '@/redux/types';
+
 import { selectJobListEntries } from './jobs';
 import { selectRateCard } from './tables';
 

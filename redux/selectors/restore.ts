@@ -3,10 +3,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { PhoneTables } from '@/domain/backup/mergeTables';
 import { canAddJob } from '@/domain/entitlement/getAccess';
 import { createDefaultSettings } from '@/domain/settings/createDefaultSettings';
+import type { RootState } from '@/redux/types';
 import type { RestorePlan } from '@/types/restore';
 import type { DeviceLocale } from '@/types/services';
 
-import type { RootState } from '../types';
 import { selectJobCount } from './jobs';
 import { selectAccess, selectBoxSizes, selectRateCards, selectSettings } from './tables';
 

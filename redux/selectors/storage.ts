@@ -1,6 +1,6 @@
-import type { SaveStatus } from '../persistence/createWriteQueue';
-import type { StartupStatus, UnreadableTables } from '../slices/storage';
-import type { RootState } from '../types';
+import type { SaveStatus } from '@/redux/persistence/createWriteQueue';
+import type { StartupStatus, UnreadableTables } from '@/redux/slices/storage';
+import type { RootState } from '@/redux/types';
 
 export function selectStartupStatus({ storage }: RootState): StartupStatus {
   return storage.startupStatus === 'idle' ? 'loading' : storage.startupStatus;

@@ -1,12 +1,11 @@
 import { EXAMPLE_RATE_CARD } from '@/data/defaults';
 import { getAccess, type Access } from '@/domain/entitlement/getAccess';
 import { findRateCard } from '@/domain/pricing/findRateCard';
+import type { RootState } from '@/redux/types';
 import type { Entitlement } from '@/types/billing';
 import type { RateCard } from '@/types/price';
 import type { BoxSizes } from '@/types/room';
 import type { Settings } from '@/types/settings';
-
-import type { RootState } from '../types';
 
 export function selectSettings(state: RootState): Settings {
   return state.tables.settings;

@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { SaveStatus } from '@/redux/persistence/createWriteQueue';
 import type { TableName, UnreadableReason } from '@/types/repository';
-
-import type { SaveStatus } from '../persistence/createWriteQueue';
 
 export type StartupStatus = 'loading' | 'ready' | 'failed';
 export type UnreadableTables = Partial<Record<TableName, UnreadableReason>>;

@@ -7,18 +7,18 @@ import {
   type TableMerge,
 } from '@/domain/backup/mergeTables';
 import { PROBLEMS } from '@/domain/backup/problems';
+import { selectJobCount } from '@/redux/selectors/jobs';
+import { selectIsImportBlocked, selectPhoneTables } from '@/redux/selectors/restore';
+import { selectAreTablesReadable } from '@/redux/selectors/storage';
+import { setJob } from '@/redux/slices/jobs';
+import { setTables } from '@/redux/slices/tables';
+import type { AppThunk } from '@/redux/types';
 import type { BackupFile, JobBundle, ProgressListener } from '@/types/backup';
 import type { Job } from '@/types/job';
 import type { Repository, Tables } from '@/types/repository';
 import type { RestoreChoices, RestorePlan, RestoreProblem } from '@/types/restore';
 import { mapInBatches } from '@/utils/mapInBatches';
 
-import { selectJobCount } from '../selectors/jobs';
-import { selectIsImportBlocked, selectPhoneTables } from '../selectors/restore';
-import { selectAreTablesReadable } from '../selectors/storage';
-import { setJob } from '../slices/jobs';
-import { setTables } from '../slices/tables';
-import type { AppThunk } from '../types';
 import { reloadJobs } from './jobList';
 import { readPhoneVersion } from './planRestore';
 import { retrySaves } from './saves';

@@ -1,6 +1,17 @@
 import { getBackupFileName } from '@/domain/backup/fileNames';
 import { addOmissions, NO_OMISSIONS } from '@/domain/backup/omissions';
 import { serializeBundle, serializeFile } from '@/domain/backup/serializeFile';
+import { selectJobIds } from '@/redux/selectors/jobs';
+import { selectUnreadableTables } from '@/redux/selectors/storage';
+import {
+  selectBoxSizes,
+  selectDefaultRateCard,
+  selectNextQuoteNumber,
+  selectRateCards,
+  selectSettings,
+} from '@/redux/selectors/tables';
+import { updateSettings } from '@/redux/slices/tables';
+import type { AppThunk } from '@/redux/types';
 import {
   backupHeaderSchema,
   FILE_FORMAT,
@@ -13,17 +24,6 @@ import { SCHEMA_VERSION } from '@/types/primitives';
 import { RESTORED_TABLE_NAMES } from '@/types/restore';
 import { mapInBatches } from '@/utils/mapInBatches';
 
-import { selectJobIds } from '../selectors/jobs';
-import { selectUnreadableTables } from '../selectors/storage';
-import {
-  selectBoxSizes,
-  selectDefaultRateCard,
-  selectNextQuoteNumber,
-  selectRateCards,
-  selectSettings,
-} from '../selectors/tables';
-import { updateSettings } from '../slices/tables';
-import type { AppThunk } from '../types';
 import { deliverFile, type DeliveryMethod } from './deliverFile';
 import { writeExportFile } from './exportFile';
 import { readJobBundle } from './jobBundles';

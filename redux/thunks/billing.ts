@@ -1,6 +1,9 @@
 import pTimeout from 'p-timeout';
 
-import { selectAccess } from '@/redux/selectors/tables';
+import { selectAccess, selectEntitlement } from '@/redux/selectors/tables';
+import { setEntitlement } from '@/redux/slices/tables';
+import { showToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import {
   BillingError,
   type BillingFailure,
@@ -8,11 +11,6 @@ import {
   type Product,
   type StoreEntitlement,
 } from '@/types/billing';
-
-import { selectEntitlement } from '../selectors/tables';
-import { setEntitlement } from '../slices/tables';
-import { showToast } from '../slices/toast';
-import type { AppThunk } from '../types';
 
 const BILLING_TIMEOUT_MS = 10_000;
 

@@ -1,6 +1,6 @@
+import type { AppThunk } from '@/redux/types';
 import type { ExtraCharge } from '@/types/price';
 
-import type { AppThunk } from '../types';
 import { editJob } from './editJob';
 
 /** Adds one unit of a charge. A named charge that the job already has gets a higher quantity. */

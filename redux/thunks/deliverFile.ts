@@ -1,8 +1,6 @@
-import { showErrorToast } from '@/redux/slices/toast';
+import { showErrorToast, showToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { AppFile } from '@/types/files';
-
-import { showToast } from '../slices/toast';
-import type { AppThunk } from '../types';
 
 export type DeliveryMethod = 'share' | 'save';
 

@@ -3,22 +3,21 @@ import type { Branding } from '@/domain/documents/renderDocument';
 import { renderQuoteHtml } from '@/domain/documents/renderQuoteHtml';
 import { renderStorageInventoryHtml } from '@/domain/documents/renderStorageInventoryHtml';
 import { getQuoteFileName } from '@/domain/quote/quoteNumber';
-import { selectAccess } from '@/redux/selectors/tables';
+import { selectJob } from '@/redux/selectors/jobs';
+import {
+  selectSignature,
+  selectSignatureLoadStatus,
+  selectSnapshot,
+} from '@/redux/selectors/quoteDocuments';
+import { selectAccess, selectBoxSizes, selectSettings } from '@/redux/selectors/tables';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { PdfRequest, PdfViewerProps } from '@/types/files';
 import type { QuoteReference } from '@/types/job';
 import type { RouteParameters } from '@/types/navigation';
 import { createFormatter } from '@/utils/createFormatter';
 import { toCalendarDate } from '@/utils/dates';
 
-import { selectJob } from '../selectors/jobs';
-import {
-  selectSignature,
-  selectSignatureLoadStatus,
-  selectSnapshot,
-} from '../selectors/quoteDocuments';
-import { selectBoxSizes, selectSettings } from '../selectors/tables';
-import type { AppThunk } from '../types';
 import { openJob } from './jobs';
 import { confirmQuoteStored, loadQuote } from './quoteDocuments';
 

@@ -3,12 +3,11 @@ import { createNextState } from '@reduxjs/toolkit';
 import { pruneTicks } from '@/domain/inventory/checklistRows';
 import { checkJobFields } from '@/domain/job/checkJobFields';
 import { checkJobLimits } from '@/domain/job/checkJobLimits';
+import { selectJob } from '@/redux/selectors/jobs';
+import { setJob } from '@/redux/slices/jobs';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { Job } from '@/types/job';
-
-import { selectJob } from '../selectors/jobs';
-import { setJob } from '../slices/jobs';
-import type { AppThunk } from '../types';
 
 /** Validates, stamps and saves `job`. Returns false, with an error toast, when it is refused. */
 export function commitJob(job: Job, previousJob?: Job): AppThunk<boolean> {

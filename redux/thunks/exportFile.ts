@@ -1,7 +1,6 @@
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { AppFile } from '@/types/files';
-
-import type { AppThunk } from '../types';
 
 /** Writes a JSON file to the cache. Resolves to null, with an error toast, on failure. */
 export function writeExportFile(

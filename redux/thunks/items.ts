@@ -1,9 +1,9 @@
+import { selectItem } from '@/redux/selectors/items';
+import { selectRoom } from '@/redux/selectors/jobs';
+import type { AppThunk } from '@/redux/types';
 import type { Item } from '@/types/item';
 import type { ItemReference, RoomReference } from '@/types/job';
 
-import { selectItem } from '../selectors/items';
-import { selectRoom } from '../selectors/jobs';
-import type { AppThunk } from '../types';
 import { editRoom } from './rooms';
 import { deleteWithUndo } from './undoDeletion';
 

@@ -1,9 +1,8 @@
+import { selectJob } from '@/redux/selectors/jobs';
+import { selectSignature, selectSnapshot } from '@/redux/selectors/quoteDocuments';
+import type { AppThunk } from '@/redux/types';
 import type { StoredBundle } from '@/types/backup';
 import type { ReadResult } from '@/types/repository';
-
-import { selectJob } from '../selectors/jobs';
-import { selectSignature, selectSnapshot } from '../selectors/quoteDocuments';
-import type { AppThunk } from '../types';
 
 async function readUnlessLoaded<Value>(
   loadedValue: Value | undefined,

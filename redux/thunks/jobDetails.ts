@@ -1,12 +1,11 @@
 import { canAddJob } from '@/domain/entitlement/getAccess';
 import { copyJob } from '@/domain/job/copyJob';
 import { createJob } from '@/domain/job/createJob';
-import { selectAccess } from '@/redux/selectors/tables';
+import { selectJob, selectJobCount } from '@/redux/selectors/jobs';
+import { selectAccess, selectDefaultRateCard } from '@/redux/selectors/tables';
+import type { AppThunk } from '@/redux/types';
 import type { Job, JobDetails } from '@/types/job';
 
-import { selectJob, selectJobCount } from '../selectors/jobs';
-import { selectDefaultRateCard } from '../selectors/tables';
-import type { AppThunk } from '../types';
 import { editJob } from './editJob';
 import { addJob } from './jobs';
 

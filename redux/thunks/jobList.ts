@@ -1,9 +1,8 @@
+import { receiveSummaries, replaceSummaries } from '@/redux/slices/jobs';
+import type { AppThunk } from '@/redux/types';
 import type { JobSummary } from '@/types/job';
 import type { ReadResult } from '@/types/repository';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
-
-import { receiveSummaries, replaceSummaries } from '../slices/jobs';
-import type { AppThunk } from '../types';
 
 /** Small enough that a batch without cached summaries holds few whole jobs in memory. */
 const SUMMARY_BATCH_SIZE = 50;

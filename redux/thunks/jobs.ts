@@ -1,10 +1,10 @@
 import { isBlankJob } from '@/domain/job/isBlankJob';
+import { selectJob, selectJobLoadStatus } from '@/redux/selectors/jobs';
+import { selectSaveStatus } from '@/redux/selectors/storage';
+import { closeJob, markJobRecent, receiveJob, removeJob } from '@/redux/slices/jobs';
+import type { AppThunk } from '@/redux/types';
 import type { Job } from '@/types/job';
 
-import { selectJob, selectJobLoadStatus } from '../selectors/jobs';
-import { selectSaveStatus } from '../selectors/storage';
-import { closeJob, markJobRecent, receiveJob, removeJob } from '../slices/jobs';
-import type { AppThunk } from '../types';
 import { commitJob } from './editJob';
 import { loadQuote } from './quoteDocuments';
 

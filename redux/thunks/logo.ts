@@ -1,8 +1,8 @@
+import { selectSettings } from '@/redux/selectors/tables';
+import { updateSettings } from '@/redux/slices/tables';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 
-import { selectSettings } from '../selectors/tables';
-import { updateSettings } from '../slices/tables';
-import type { AppThunk } from '../types';
 import { retrySaves } from './saves';
 
 /** Deletes the previous file only once the stored settings no longer reference it. */

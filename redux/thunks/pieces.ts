@@ -1,13 +1,13 @@
 import { getPieceFields, getPieceRows, hasSameNameAndSize } from '@/domain/catalogue/pieceRows';
+import { selectRoom } from '@/redux/selectors/jobs';
+import { selectSettings } from '@/redux/selectors/tables';
+import { updateSettings } from '@/redux/slices/tables';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { Piece } from '@/types/item';
 import type { RoomReference } from '@/types/job';
 import { SETTINGS_LIMITS } from '@/types/limits';
 
-import { selectRoom } from '../selectors/jobs';
-import { selectSettings } from '../selectors/tables';
-import { updateSettings } from '../slices/tables';
-import type { AppThunk } from '../types';
 import { addItem, deleteItem, updateItem } from './items';
 import { editRoom } from './rooms';
 

@@ -2,14 +2,14 @@ import { getCopyId } from '@/domain/backup/copyBundle';
 import { compareJob, type PhoneVersion } from '@/domain/backup/mergeJob';
 import { parseFile, type ParseResult } from '@/domain/backup/parseFile';
 import { PROBLEMS } from '@/domain/backup/problems';
+import { selectJobLoadStatus } from '@/redux/selectors/jobs';
+import type { AppThunk } from '@/redux/types';
 import { MAX_FILE_BYTES, type BackupFile, type ProgressListener } from '@/types/backup';
 import type { PickedFile } from '@/types/files';
 import type { Job } from '@/types/job';
 import type { PlannedJob, RestorePlan } from '@/types/restore';
 import { mapInBatches } from '@/utils/mapInBatches';
 
-import { selectJobLoadStatus } from '../selectors/jobs';
-import type { AppThunk } from '../types';
 import { readJobBundle } from './jobBundles';
 import { retrySaves } from './saves';
 

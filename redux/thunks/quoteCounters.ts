@@ -1,13 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { selectAreTablesReadable } from '@/redux/selectors/storage';
+import { selectNextQuoteNumber } from '@/redux/selectors/tables';
+import { setLastQuoteNumber, setLastRevision } from '@/redux/slices/tables';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { Job, QuoteIdentity } from '@/types/job';
 import { JOB_LIMITS, MAX_QUOTE_NUMBER } from '@/types/limits';
 
-import { selectAreTablesReadable } from '../selectors/storage';
-import { selectNextQuoteNumber } from '../selectors/tables';
-import { setLastQuoteNumber, setLastRevision } from '../slices/tables';
-import type { AppThunk } from '../types';
 import { reportSaveFailure, retrySaves } from './saves';
 
 function refuseQuote(message: string): AppThunk<null> {

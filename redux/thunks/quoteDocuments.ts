@@ -1,15 +1,15 @@
-import type { Job, QuoteReference } from '@/types/job';
-import type { QuoteSnapshot, Signature } from '@/types/quote';
-
 import {
   selectIsQuoteUnconfirmed,
   selectQuoteSummary,
   selectSignatureLoadStatus,
   selectSnapshotLoadStatus,
-} from '../selectors/quoteDocuments';
-import { selectSaveStatus } from '../selectors/storage';
-import { receiveQuoteDocuments, type QuoteDocuments } from '../slices/quotes';
-import type { AppThunk } from '../types';
+} from '@/redux/selectors/quoteDocuments';
+import { selectSaveStatus } from '@/redux/selectors/storage';
+import { receiveQuoteDocuments, type QuoteDocuments } from '@/redux/slices/quotes';
+import type { AppThunk } from '@/redux/types';
+import type { Job, QuoteReference } from '@/types/job';
+import type { QuoteSnapshot, Signature } from '@/types/quote';
+
 import { editJob } from './editJob';
 import { attemptWrite, retrySaves } from './saves';
 

@@ -1,12 +1,12 @@
 import { createRevision } from '@/domain/quote/createRevision';
+import { selectJob } from '@/redux/selectors/jobs';
+import { selectQuoteSummary } from '@/redux/selectors/quoteDocuments';
+import { selectLatestQuote, selectQuoteContent, selectQuoteStatus } from '@/redux/selectors/quotes';
+import type { AppThunk, ThunkContext } from '@/redux/types';
 import type { Job, QuoteReference } from '@/types/job';
 import type { SignatureDrawing } from '@/types/quote';
 import { toCalendarDate } from '@/utils/dates';
 
-import { selectJob } from '../selectors/jobs';
-import { selectQuoteSummary } from '../selectors/quoteDocuments';
-import { selectLatestQuote, selectQuoteContent, selectQuoteStatus } from '../selectors/quotes';
-import type { AppThunk, ThunkContext } from '../types';
 import { editJob } from './editJob';
 import { reserveRevision } from './quoteCounters';
 import {

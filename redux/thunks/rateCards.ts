@@ -1,12 +1,16 @@
 import { canEditRateCard } from '@/domain/entitlement/getAccess';
-import { selectAccess } from '@/redux/selectors/tables';
+import {
+  selectAccess,
+  selectDefaultRateCard,
+  selectRateCard,
+  selectRateCards,
+} from '@/redux/selectors/tables';
+import { setRateCards } from '@/redux/slices/tables';
+import type { AppThunk } from '@/redux/types';
 import { MAX_LENGTHS } from '@/types/limits';
 import type { RateCard } from '@/types/price';
 import { createUniqueName } from '@/utils/createUniqueName';
 
-import { selectDefaultRateCard, selectRateCard, selectRateCards } from '../selectors/tables';
-import { setRateCards } from '../slices/tables';
-import type { AppThunk } from '../types';
 import { createEntryId } from './settings';
 
 export type RateCardChanges = Partial<Omit<RateCard, 'id' | 'isDefault' | 'replacedCardIds'>>;

@@ -1,12 +1,12 @@
 import { copyRoom } from '@/domain/inventory/copyRoom';
 import { createDefaultRoomName, createRoom, hasDefaultName } from '@/domain/inventory/createRoom';
 import { estimateBoxes } from '@/domain/inventory/estimateBoxes';
+import { selectJob, selectRoom } from '@/redux/selectors/jobs';
+import type { AppThunk } from '@/redux/types';
 import type { RoomReference } from '@/types/job';
 import type { Room, RoomType } from '@/types/room';
 import { createUniqueName } from '@/utils/createUniqueName';
 
-import { selectJob, selectRoom } from '../selectors/jobs';
-import type { AppThunk } from '../types';
 import { editJob } from './editJob';
 import { deleteWithUndo } from './undoDeletion';
 

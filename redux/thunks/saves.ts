@@ -1,6 +1,5 @@
 import { showErrorToast } from '@/redux/slices/toast';
-
-import type { AppThunk } from '../types';
+import type { AppThunk } from '@/redux/types';
 
 export const SAVE_FAILURE_MESSAGE = 'Could not save, try again';
 

@@ -1,9 +1,9 @@
 import { copyRoom } from '@/domain/inventory/copyRoom';
 import { createRoom } from '@/domain/inventory/createRoom';
 import type { ScanResult } from '@/domain/scan/convertCapturedRoom';
+import type { AppThunk } from '@/redux/types';
 import type { RoomType } from '@/types/room';
 
-import type { AppThunk } from '../types';
 import { addRoom } from './rooms';
 
 /** Appends `scan` as a room. Returns its id, or null when the job is at a limit. */

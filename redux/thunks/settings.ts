@@ -1,10 +1,9 @@
+import { selectNextQuoteNumber, selectRateCards, selectSettings } from '@/redux/selectors/tables';
+import { updateSettings } from '@/redux/slices/tables';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk, RootState } from '@/redux/types';
 import { SETTINGS_LIMITS } from '@/types/limits';
 import type { SavedCharge, Vehicle } from '@/types/settings';
-
-import { selectNextQuoteNumber, selectRateCards, selectSettings } from '../selectors/tables';
-import { updateSettings } from '../slices/tables';
-import type { AppThunk, RootState } from '../types';
 
 const LIMITED_LISTS = {
   rateCards: {

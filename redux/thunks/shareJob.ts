@@ -1,14 +1,14 @@
 import { getJobFileName } from '@/domain/backup/fileNames';
 import { addOmissions, describeOmissions, NO_OMISSIONS } from '@/domain/backup/omissions';
 import { serializeBundle, serializeFile } from '@/domain/backup/serializeFile';
+import { selectBoxSizes, selectRateCard, selectSettings } from '@/redux/selectors/tables';
 import { showErrorToast } from '@/redux/slices/toast';
+import type { AppThunk, RootState } from '@/redux/types';
 import { FILE_FORMAT, type FileHeader } from '@/types/backup';
 import type { Job } from '@/types/job';
 import { SCHEMA_VERSION } from '@/types/primitives';
 import { printedSettingsSchema } from '@/types/settings';
 
-import { selectBoxSizes, selectRateCard, selectSettings } from '../selectors/tables';
-import type { AppThunk, RootState } from '../types';
 import { deliverFile } from './deliverFile';
 import { writeExportFile } from './exportFile';
 import { readJobBundle } from './jobBundles';

@@ -1,6 +1,7 @@
-import { receiveJobIds } from '../slices/jobs';
-import { setStartupStatus } from '../slices/storage';
-import type { AppThunk } from '../types';
+import { receiveJobIds } from '@/redux/slices/jobs';
+import { setStartupStatus } from '@/redux/slices/storage';
+import type { AppThunk } from '@/redux/types';
+
 import { loadSummaries } from './jobList';
 import { loadTables } from './tables';
 

@@ -1,13 +1,13 @@
 import { createDefaultSettings } from '@/domain/settings/createDefaultSettings';
+import { selectJobIds, selectJobSummary } from '@/redux/selectors/jobs';
+import { selectUnreadableTables } from '@/redux/selectors/storage';
+import { selectNextQuoteNumber, selectSettings } from '@/redux/selectors/tables';
+import { setUnreadableTables, type UnreadableTables } from '@/redux/slices/storage';
+import { setLastQuoteNumber, setTables, updateSettings } from '@/redux/slices/tables';
+import type { AppThunk, RootState } from '@/redux/types';
 import { MAX_QUOTE_NUMBER } from '@/types/limits';
 import { TABLE_NAMES, type Tables } from '@/types/repository';
 
-import { selectJobIds, selectJobSummary } from '../selectors/jobs';
-import { selectUnreadableTables } from '../selectors/storage';
-import { selectNextQuoteNumber, selectSettings } from '../selectors/tables';
-import { setUnreadableTables, type UnreadableTables } from '../slices/storage';
-import { setLastQuoteNumber, setTables, updateSettings } from '../slices/tables';
-import type { AppThunk, RootState } from '../types';
 import { attemptWrite, retrySaves } from './saves';
 
 /** Rejects when the storage fails a read. Defaults stand in for a missing or unreadable table. */

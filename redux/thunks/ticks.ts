@@ -1,9 +1,9 @@
 import type { ChecklistRow } from '@/domain/inventory/checklistRows';
 import { resizeTicks, toggleTick } from '@/domain/inventory/ticks';
+import { selectIsLoadingComplete, selectRowTicks } from '@/redux/selectors/checklist';
+import type { AppThunk } from '@/redux/types';
 import type { Tick } from '@/types/job';
 
-import { selectIsLoadingComplete, selectRowTicks } from '../selectors/checklist';
-import type { AppThunk } from '../types';
 import { editJob } from './editJob';
 
 function updateRowTicks(

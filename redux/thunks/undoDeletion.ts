@@ -1,10 +1,9 @@
-import { showErrorToast } from '@/redux/slices/toast';
+import { selectJob, selectRoom } from '@/redux/selectors/jobs';
+import { dismissToast, showErrorToast, showToast } from '@/redux/slices/toast';
+import type { AppThunk } from '@/redux/types';
 import type { Deletion } from '@/types/deletion';
 import type { Job } from '@/types/job';
 
-import { selectJob, selectRoom } from '../selectors/jobs';
-import { dismissToast, showToast } from '../slices/toast';
-import type { AppThunk } from '../types';
 import { editJob } from './editJob';
 
 type WithoutTicks<Value> = Value extends unknown ? Omit<Value, 'ticks'> : never;
