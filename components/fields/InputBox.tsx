@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { TextInput } from 'react-native-paper';
 
@@ -45,6 +51,11 @@ interface InputBoxProps extends FieldProps, KeyboardProps {
   onBlur(): void;
 }
 
+/** Paper's height for one line, which it keeps at any text size. */
+const BOX_HEIGHT = 56;
+/** The lines of the label and the value at the default text size. */
+const TEXT_HEIGHT = 32;
+
 const NEXT_KEY_PROPS = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
@@ -71,6 +82,9 @@ export function InputBox({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const returnKeyProps = isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const heightStyle = fontScale > 1 &&
+    !inputProps.multiline && { height: BOX_HEIGHT + TEXT_HEIGHT * (fontScale - 1) };
 
   return (
     <View style={[styles.field, style]}>
@@ -82,7 +96,7 @@ export function InputBox({
           editable={!isReadOnly}
           error={Boolean(error)}
           right={suffix && <TextInput.Affix text={suffix} textStyle={styles.suffix} />}
-          style={[styles.input, isReadOnly && styles.readOnly]}
+          style={[styles.input, heightStyle, isReadOnly && styles.readOnly]}
           contentStyle={inputProps.multiline && styles.multiline}
           underlineStyle={styles.underline}
           textColor={colors.text}
