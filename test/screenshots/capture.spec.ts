@@ -30,6 +30,7 @@ for (const scene of SCENES) {
 
       const fileName = `${scene.name}-${stateName}.png`;
       await page.screenshot({
+        animations: 'disabled',
         path: path.join(process.env.SCREENSHOT_DIRECTORY!, project.name, fileName),
       });
       expect.soft(await findControlProblems(page), fileName).toEqual([]);
