@@ -55,7 +55,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
           {...step.problem}
           icon="alert-circle-outline"
           tone="danger"
-          buttonLabel="Retry"
+          buttonLabel="Try again"
           onPress={() => previewFile(step.file)}
         />
       )}
