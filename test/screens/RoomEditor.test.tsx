@@ -98,6 +98,27 @@ describe('Room Editor', () => {
   });
 });
 
+describe('a box count that is being typed', () => {
+  it('is replaced by the estimate while the field still has the focus', async () => {
+    await renderRoom({ boxesMedium: 2 });
+    await typeText('Medium box', '0');
+
+    await press('Add 12 boxes');
+
+    expect(screen.getByLabelText('Medium box')).toHaveDisplayValue('6');
+  });
+
+  it('reverts to the previous count, not a prefix, when the piece limit refuses it', async () => {
+    const items = Array.from({ length: 10 }, () => buildItem({ qty: 980 }));
+    await renderRoom({ items, boxesMedium: 2 });
+
+    await typeText('Medium box', '99');
+    await typeText('Medium box', '999');
+
+    expect(screen.getByLabelText('Medium box')).toHaveDisplayValue('2');
+  });
+});
+
 describe('a scanned room', () => {
   it('switches a piece beside the plan', async () => {
     const { readStoredItems } = await renderRoom(buildScannedRoom());
