@@ -3,7 +3,6 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastPill } from '@/components/common/ToastPill';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { SPACING } from '@/components/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -11,6 +10,8 @@ import { selectSaveStatus } from '@/redux/selectors/storage';
 import { dismissToast, selectToast } from '@/redux/slices/toast';
 import { retrySaves, SAVE_FAILURE_MESSAGE } from '@/redux/thunks/saves';
 import { undoDeletion } from '@/redux/thunks/undoDeletion';
+
+import { ToastPill } from './ToastPill';
 
 const SHORT_DURATION_MS = 3000;
 /** For a toast that needs reading or offers Undo. */

@@ -25,6 +25,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon, and ignores presses. */
   isBusy?: boolean;
+  /** Takes the free width of its row. */
+  fillsRow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ export function Button({
   variant = 'primary',
   isDisabled,
   isBusy,
+  fillsRow,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -48,7 +51,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+        fillsRow && styles.filling,
+        style,
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[text]} />
@@ -74,5 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     borderWidth: 1,
   },
+  filling: { flexGrow: 1, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

@@ -19,13 +19,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Chips that wrap onto further lines. */
-export function ChipGroup({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.group}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   line: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import type { IconName } from '@/types/icon';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { RadioMark } from './RadioMark';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -71,14 +72,6 @@ export function ListRow({
       {isRadio && <RadioMark isSelected={isSelected} />}
       {!isRadio && trailing === undefined && <Icon name="chevron-right" color="borderStrong" />}
     </Touchable>
-  );
-}
-
-export function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
-  return isSelected ? (
-    <Icon name="check-circle" color="warning" />
-  ) : (
-    <Icon name="circle-outline" color="borderStrong" />
   );
 }
 

@@ -59,7 +59,7 @@ export function PdfPreview({
           variant={hasShareButton ? 'secondary' : 'primary'}
           isDisabled={isLoading}
           onPress={onSave}
-          style={!hasShareButton && styles.mainButton}
+          fillsRow={!hasShareButton}
         />
         {hasShareButton && (
           <Button
@@ -67,7 +67,7 @@ export function PdfPreview({
             icon="export-variant"
             isDisabled={isLoading}
             onPress={onShare}
-            style={styles.mainButton}
+            fillsRow
           />
         )}
       </BottomBar>
@@ -84,5 +84,4 @@ const useStyles = createStyles((colors) => ({
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.md,
   },
-  mainButton: { flexGrow: 1 },
 }));

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/components/format/useFormatter';
 import { getUnitSymbol } from '@/utils/units';
 
 import { AppText } from './AppText';
+import { Figure } from './Figure';
 
 interface VolumeTotalProps {
   label: string;
@@ -18,15 +19,19 @@ export function VolumeTotal({ label, volumeM3 }: VolumeTotalProps): ReactNode {
   const unitSymbol = getUnitSymbol('volume', unitSystem);
 
   return (
-    <View accessible role="status" aria-label={`${label} ${volume}`} style={styles.total}>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="title" isNumeric>
-        {volume.slice(0, -unitSymbol.length)}
-        <AppText variant="strong">{unitSymbol}</AppText>
-      </AppText>
-    </View>
+    <Figure
+      accessible
+      role="status"
+      aria-label={`${label} ${volume}`}
+      label={label}
+      value={
+        <>
+          {volume.slice(0, -unitSymbol.length)}
+          <AppText variant="strong">{unitSymbol}</AppText>
+        </>
+      }
+      style={styles.total}
+    />
   );
 }
 

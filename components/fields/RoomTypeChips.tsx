@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/common/Chip';
-import { ChipGroup } from '@/components/common/ChipRow';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { ROOM_TYPES } from '@/data/roomTypes';
 import { roomTypeSchema, type RoomType } from '@/types/room';
 

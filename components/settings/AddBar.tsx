@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -8,9 +7,7 @@ import { Button } from '@/components/common/Button';
 export function AddBar({ label, onPress }: { label: string; onPress(): void }): ReactNode {
   return (
     <BottomBar>
-      <Button label={label} icon="plus" onPress={onPress} style={styles.button} />
+      <Button label={label} icon="plus" onPress={onPress} fillsRow />
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

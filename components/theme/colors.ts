@@ -42,8 +42,6 @@ export const SCANNER_COLORS = {
   panel: 'rgba(8, 6, 5, 0.88)',
   control: 'rgba(255, 255, 255, 0.12)',
   border: 'rgba(255, 255, 255, 0.18)',
-  text: '#FFFFFF',
-  textSecondary: '#D6CFCA',
 };
 
 /** The three visible faces of an isometric block. */

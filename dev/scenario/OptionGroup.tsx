@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Chip } from '@/components/common/Chip';
-import { ChipGroup } from '@/components/common/ChipRow';
+import { ChipGroup } from '@/components/common/ChipGroup';
 
 interface OptionGroupProps<Value extends string> {
   title: string;

@@ -4,6 +4,7 @@ import type { JobBundle, StoredBundle } from '@/types/backup';
 import type { Job, QuoteSummary } from '@/types/job';
 import type { ReadResult } from '@/types/repository';
 import type { ConflictResolution, JobOutcome, RestoreChoices } from '@/types/restore';
+import { indexById } from '@/utils/indexById';
 
 import { copyBundle } from './copyBundle';
 import { compareVectors, mergeVectors } from './versionVectors';
@@ -17,7 +18,7 @@ export interface PhoneVersion {
 
 /** Returns the union by id, oldest first. The phone's signature of a revision is never replaced. */
 function mergeQuotes(phoneQuotes: QuoteSummary[], fileQuotes: QuoteSummary[]): QuoteSummary[] {
-  const quotes = new Map(phoneQuotes.map((quote) => [quote.id, quote]));
+  const quotes = indexById(phoneQuotes);
   for (const quote of fileQuotes) {
     const phoneQuote = quotes.get(quote.id) ?? quote;
     quotes.set(quote.id, { ...phoneQuote, signedAt: phoneQuote.signedAt ?? quote.signedAt });

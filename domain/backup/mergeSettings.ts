@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { BackupFile } from '@/types/backup';
 import type { Source } from '@/types/restore';
 import { printedSettingsSchema, type Settings } from '@/types/settings';
+import { indexById } from '@/utils/indexById';
 
 interface SettingsMergeInput {
   phone: Settings;
@@ -24,7 +25,7 @@ function mergeList<Entry extends { id: string }>(
   if (isEqual(phoneList, defaultList)) return fileList;
   if (isEqual(fileList, defaultList)) return phoneList;
 
-  const entries = new Map(phoneList.map((entry) => [entry.id, entry]));
+  const entries = indexById(phoneList);
   for (const entry of fileList) {
     if (source === 'file' || !entries.has(entry.id)) entries.set(entry.id, entry);
   }

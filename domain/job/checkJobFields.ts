@@ -1,10 +1,11 @@
 import type * as z from 'zod/mini';
 
 import { jobSchema, type Job } from '@/types/job';
+import { indexById } from '@/utils/indexById';
 
 /** Returns `job` without the items, floor plans and ticks that are identical in `previousJob`. */
 function omitUnchangedParts(job: Job, previousJob: Job): Job {
-  const previousRooms = new Map(previousJob.rooms.map((room) => [room.id, room]));
+  const previousRooms = indexById(previousJob.rooms);
   const rooms = job.rooms.flatMap((room) => {
     const previousRoom = previousRooms.get(room.id);
     if (room === previousRoom) return [];

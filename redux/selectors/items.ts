@@ -5,12 +5,13 @@ import type { RootState } from '@/redux/types';
 import type { Item } from '@/types/item';
 import type { ItemReference, RoomReference } from '@/types/job';
 import type { BoxCounts } from '@/types/room';
+import { indexById } from '@/utils/indexById';
 
 import { selectRoom } from './jobs';
 import { selectBoxSizes } from './tables';
 
 // Every mounted row looks up its item after each edit, so a linear search would be quadratic.
-const indexItems = weakMapMemoize((items: Item[]) => new Map(items.map((item) => [item.id, item])));
+const indexItems = weakMapMemoize(indexById<Item>);
 
 export function selectItem(state: RootState, reference: ItemReference): Item | undefined {
   const room = selectRoom(state, reference);

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ProgressCard } from '@/components/cards/ProgressCard';
 import { AppText } from '@/components/common/AppText';
@@ -93,7 +93,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           variant="secondary"
           isDisabled={isExporting}
           onPress={() => exportBackup('save')}
-          style={styles.button}
+          fillsRow
         />
         <Button
           label="Share backup"
@@ -101,13 +101,9 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           icon="export-variant"
           isDisabled={isExporting}
           onPress={() => exportBackup('share')}
-          style={styles.button}
+          fillsRow
         />
       </BottomBar>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

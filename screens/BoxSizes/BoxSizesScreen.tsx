@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { Section } from '@/components/common/Section';
 import { TextButton } from '@/components/common/TextButton';
 import { NumberField } from '@/components/fields/NumberField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { DEFAULT_BOX_SIZES } from '@/data/defaults';
 import { BOX_LABELS } from '@/domain/inventory/boxes';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -33,7 +33,7 @@ export function BoxSizesScreen({ navigation }: ScreenProps<'BoxSizes'>): ReactNo
   }
 
   return (
-    <SettingsForm title="Box volumes" onBack={navigation.goBack}>
+    <FormScreen title="Box volumes" onBack={navigation.goBack}>
       <Section
         title="Volume of one box"
         footnote="Every job uses these volumes. Issued quotes do not change."
@@ -57,6 +57,6 @@ export function BoxSizesScreen({ navigation }: ScreenProps<'BoxSizes'>): ReactNo
       {isCustomized && (
         <TextButton label="Use standard volumes" icon="restore" onPress={resetBoxSizes} />
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { BottomBar } from '@/components/common/BottomBar';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { ChipGroup } from '@/components/common/ChipRow';
-import { Screen } from '@/components/common/Screen';
-import { ScreenBody } from '@/components/common/ScreenBody';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { FormScreen } from '@/components/common/FormScreen';
 import { Section } from '@/components/common/Section';
 import { TextButton } from '@/components/common/TextButton';
 import { NumberField } from '@/components/fields/NumberField';
@@ -39,73 +34,62 @@ export function ChargesScreen({ navigation, route }: ScreenProps<'Charges'>): Re
   }
 
   return (
-    <Screen>
-      <ScreenHeader
-        title="Charges and discount"
-        subtitle={getJobTitle(job)}
-        onBack={navigation.goBack}
-      />
-      <ScreenBody>
-        <Section
-          title="Add a charge"
-          action={
-            <TextButton label="Edit list" onPress={() => navigation.navigate('SavedCharges')} />
-          }
-        >
-          <ChipGroup>
-            {savedCharges.map((charge) => (
-              <Chip
-                key={charge.id}
-                role="button"
-                icon="plus"
-                label={charge.label}
-                onPress={() => dispatch(addCharge(jobId, charge))}
-              />
-            ))}
+    <FormScreen
+      title="Charges and discount"
+      subtitle={getJobTitle(job)}
+      onBack={navigation.goBack}
+      doneLabel={`Done · ${formatMoney(price.total)}`}
+    >
+      <Section
+        title="Add a charge"
+        action={
+          <TextButton label="Edit list" onPress={() => navigation.navigate('SavedCharges')} />
+        }
+      >
+        <ChipGroup>
+          {savedCharges.map((charge) => (
             <Chip
+              key={charge.id}
               role="button"
-              icon="pencil-outline"
-              label="Other charge"
-              onPress={() => dispatch(addCharge(jobId, { label: '', unitPrice: 0 }))}
+              icon="plus"
+              label={charge.label}
+              onPress={() => dispatch(addCharge(jobId, charge))}
             />
-          </ChipGroup>
-        </Section>
-        {job.extraCharges.length > 0 && (
-          <Section title="On this job" footnote="Extra charges come on top of the minimum charge.">
-            {job.extraCharges.map((charge) => (
-              <ChargeCard
-                key={charge.id}
-                charge={charge}
-                onChange={(changes) => dispatch(updateCharge(jobId, charge.id, changes))}
-                onRemove={() => dispatch(removeCharge(jobId, charge.id))}
-              />
-            ))}
-          </Section>
-        )}
-        <Section title="Discount" footnote="Taken off the whole price, before tax.">
-          <Card>
-            <NumberField
-              label="Discount"
-              suffix="%"
-              value={job.discountPct}
-              range={RANGES.percent}
-              decimalCount={2}
-              isLast
-              onChange={setDiscount}
-              onClear={() => setDiscount(0)}
+          ))}
+          <Chip
+            role="button"
+            icon="pencil-outline"
+            label="Other charge"
+            onPress={() => dispatch(addCharge(jobId, { label: '', unitPrice: 0 }))}
+          />
+        </ChipGroup>
+      </Section>
+      {job.extraCharges.length > 0 && (
+        <Section title="On this job" footnote="Extra charges come on top of the minimum charge.">
+          {job.extraCharges.map((charge) => (
+            <ChargeCard
+              key={charge.id}
+              charge={charge}
+              onChange={(changes) => dispatch(updateCharge(jobId, charge.id, changes))}
+              onRemove={() => dispatch(removeCharge(jobId, charge.id))}
             />
-          </Card>
+          ))}
         </Section>
-      </ScreenBody>
-      <BottomBar>
-        <Button
-          label={`Done · ${formatMoney(price.total)}`}
-          onPress={navigation.goBack}
-          style={styles.mainButton}
-        />
-      </BottomBar>
-    </Screen>
+      )}
+      <Section title="Discount" footnote="Taken off the whole price, before tax.">
+        <Card>
+          <NumberField
+            label="Discount"
+            suffix="%"
+            value={job.discountPct}
+            range={RANGES.percent}
+            decimalCount={2}
+            isLast
+            onChange={setDiscount}
+            onClear={() => setDiscount(0)}
+          />
+        </Card>
+      </Section>
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });

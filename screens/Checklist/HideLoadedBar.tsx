@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -26,11 +25,9 @@ export function HideLoadedBar({ jobId, hiddenRowCount, onPress }: HideLoadedBarP
         icon="playlist-check"
         label={rowCount > 0 ? `Hide ${formatCount(rowCount, 'loaded row')}` : 'Hide loaded rows'}
         isDisabled={rowCount <= 0}
-        style={styles.button}
+        fillsRow
         onPress={onPress}
       />
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

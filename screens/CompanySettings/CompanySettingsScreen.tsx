@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { Section } from '@/components/common/Section';
 import { TextField } from '@/components/fields/TextField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { INVALID_EMAIL_MESSAGE, isEmailAddress } from '@/domain/job/contactLinks';
 import { useSettings } from '@/hooks/useSettings';
 import { MAX_LENGTHS } from '@/types/limits';
@@ -17,7 +17,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
   const isEmailInvalid = settings.companyEmail !== '' && !isEmailAddress(settings.companyEmail);
 
   return (
-    <SettingsForm title="Company" subtitle="Printed on your quotes" onBack={navigation.goBack}>
+    <FormScreen title="Company" subtitle="Printed on your quotes" onBack={navigation.goBack}>
       <Section title="Details" footnote="Empty fields print nothing. Issued quotes do not change.">
         <Card>
           <TextField
@@ -75,6 +75,6 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
         </Card>
       </Section>
       <LogoSection onUpgrade={() => navigation.navigate('Upgrade', { reason: 'logo' })} />
-    </SettingsForm>
+    </FormScreen>
   );
 }

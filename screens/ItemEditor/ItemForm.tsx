@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { ChipGroup } from '@/components/common/ChipRow';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { Section } from '@/components/common/Section';
 import { NAME_REQUIRED_MESSAGE, NameField } from '@/components/fields/NameField';
 import { NumberField } from '@/components/fields/NumberField';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -90,7 +90,7 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
           label="Add item"
           icon="plus"
           isDisabled={status === 'added'}
-          style={styles.main}
+          fillsRow
           onPress={addDraft}
         />
       </BottomBar>
@@ -109,5 +109,3 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });

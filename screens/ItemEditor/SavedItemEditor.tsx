@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { BottomBar } from '@/components/common/BottomBar';
-import { Button } from '@/components/common/Button';
+import { FormScreen } from '@/components/common/FormScreen';
 import { IconButton } from '@/components/common/IconButton';
-import { Screen } from '@/components/common/Screen';
-import { ScreenBody } from '@/components/common/ScreenBody';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { VolumeTotal } from '@/components/common/VolumeTotal';
 import { calculateItemVolume } from '@/domain/inventory/volume';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -35,42 +30,34 @@ export function SavedItemEditor({ reference }: { reference: ItemReference }): Re
   }
 
   return (
-    <Screen>
-      <ScreenHeader
-        title="Edit item"
-        subtitle={room.name}
-        onBack={navigation.goBack}
-        actions={
-          <IconButton
-            variant="header"
-            icon="trash-can-outline"
-            label="Delete item"
-            onPress={deleteAndLeave}
-          />
-        }
+    <FormScreen
+      title="Edit item"
+      subtitle={room.name}
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          variant="header"
+          icon="trash-can-outline"
+          label="Delete item"
+          onPress={deleteAndLeave}
+        />
+      }
+      summary={<VolumeTotal label="Volume" volumeM3={calculateItemVolume(item)} />}
+    >
+      <ItemForm
+        draft={item}
+        onChange={(changes) => {
+          const isSaved = dispatch(updateItem(reference, changes));
+          restoreTicks(item.id);
+          return isSaved;
+        }}
       />
-      <ScreenBody>
-        <ItemForm
-          draft={item}
-          onChange={(changes) => {
-            const isSaved = dispatch(updateItem(reference, changes));
-            restoreTicks(item.id);
-            return isSaved;
-          }}
-        />
-        <ItemActions
-          reference={reference}
-          item={item}
-          index={room.items.indexOf(item)}
-          itemCount={room.items.length}
-        />
-      </ScreenBody>
-      <BottomBar>
-        <VolumeTotal label="Volume" volumeM3={calculateItemVolume(item)} />
-        <Button label="Done" style={styles.main} onPress={navigation.goBack} />
-      </BottomBar>
-    </Screen>
+      <ItemActions
+        reference={reference}
+        item={item}
+        index={room.items.indexOf(item)}
+        itemCount={room.items.length}
+      />
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Figure } from '@/components/common/Figure';
 import { IconButton } from '@/components/common/IconButton';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useFormatter } from '@/components/format/useFormatter';
@@ -47,34 +47,36 @@ export function JobHeader({ job }: { job: Job }): ReactNode {
       }
     >
       <View style={styles.figures}>
-        <Figure label="Volume" value={formatter.formatTotalVolume(volumeM3)} />
-        <Figure label="Pieces" value={formatter.formatNumber(countPieces(job.rooms))} />
-        <Figure label="Total" value={formatter.formatMoney(total)} color="accentOnHeader" />
+        <HeaderFigure label="Volume" value={formatter.formatTotalVolume(volumeM3)} />
+        <HeaderFigure label="Pieces" value={formatter.formatNumber(countPieces(job.rooms))} />
+        <HeaderFigure label="Total" value={formatter.formatMoney(total)} color="accentOnHeader" />
       </View>
     </ScreenHeader>
   );
 }
 
-interface FigureProps {
+interface HeaderFigureProps {
   label: string;
   value: string;
   color?: ColorName;
 }
 
-function Figure({ label, value, color = 'onHeader' }: FigureProps): ReactNode {
+function HeaderFigure({ label, value, color = 'onHeader' }: HeaderFigureProps): ReactNode {
   const styles = useStyles();
   // Without their boxes, the three figures fit one line of a narrow screen.
   const isNarrow = useIsNarrow();
 
   return (
-    <View accessible aria-label={`${label} ${value}`} style={!isNarrow && styles.box}>
-      <AppText variant="caption" color="onHeaderSecondary">
-        {label}
-      </AppText>
-      <AppText variant="heading" color={color} isNumeric>
-        {value}
-      </AppText>
-    </View>
+    <Figure
+      accessible
+      aria-label={`${label} ${value}`}
+      label={label}
+      value={value}
+      variant="heading"
+      labelColor="onHeaderSecondary"
+      valueColor={color}
+      style={!isNarrow && styles.box}
+    />
   );
 }
 

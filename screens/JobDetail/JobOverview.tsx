@@ -100,7 +100,7 @@ export function JobOverview({ job }: { job: Job }): ReactNode {
           icon="checkbox-marked-outline"
           label="Checklist"
           onPress={() => navigation.navigate('Checklist', { jobId })}
-          style={styles.button}
+          fillsRow
         />
         <Button
           icon="file-document-outline"
@@ -128,6 +128,5 @@ const styles = StyleSheet.create({
   header: { ...CONTENT_COLUMN, gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   footer: { ...CONTENT_COLUMN, gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xl },
   noRooms: { padding: 0 },
-  button: { flexGrow: 1 },
   mainButton: { flexGrow: 4 },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FloorPlanThumbnail } from '@/components/cards/FloorPlanView';
 import { AppText } from '@/components/common/AppText';
 import { CardSegment } from '@/components/common/CardSegment';
 import { ListRow } from '@/components/common/ListRow';
@@ -18,6 +17,8 @@ import { deleteRoom } from '@/redux/thunks/rooms';
 import type { Navigation } from '@/types/navigation';
 import type { Room } from '@/types/room';
 import { formatCount } from '@/utils/formatCount';
+
+import { FloorPlanThumbnail } from './FloorPlanThumbnail';
 
 interface RoomRowProps {
   jobId: string;

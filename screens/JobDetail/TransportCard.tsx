@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { useFormatter } from '@/components/format/useFormatter';
-import { VehicleIllustration } from '@/components/illustrations/VehicleIllustration';
 import { chooseStorageUnit, describeStorageUnit } from '@/domain/transport/chooseStorageUnit';
 import { chooseVehicle, estimateWeight } from '@/domain/transport/chooseVehicle';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectJobVolume } from '@/redux/selectors/price';
 import { selectSettings } from '@/redux/selectors/tables';
 import type { Navigation } from '@/types/navigation';
+
+import { VehicleIllustration } from './VehicleIllustration';
 
 /** The vehicle, weight and storage unit that the job's volume needs. */
 export function TransportCard({ jobId }: { jobId: string }): ReactNode {

@@ -60,11 +60,7 @@ export function MoveDateField({ date, onChange }: MoveDateFieldProps): ReactNode
           <datePicker.Picker date={pickerDate} onSelect={setPickerDate} onDismiss={closePicker} />
           <View style={styles.row}>
             <Button variant="secondary" label="Clear" onPress={() => saveDate(null)} />
-            <Button
-              label="Set date"
-              onPress={() => saveDate(pickerDate)}
-              style={styles.mainButton}
-            />
+            <Button label="Set date" onPress={() => saveDate(pickerDate)} fillsRow />
           </View>
         </Sheet>
       )}
@@ -74,5 +70,4 @@ export function MoveDateField({ date, onChange }: MoveDateFieldProps): ReactNode
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  mainButton: { flexGrow: 1 },
 });

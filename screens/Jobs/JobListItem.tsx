@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { JobCard } from '@/components/cards/JobCard';
 import { SwipeToDelete } from '@/components/common/SwipeToDelete';
 import { CONTENT_COLUMN, createStyles, RADII, SPACING } from '@/components/theme';
 import { getJobTitle } from '@/domain/job/describeJob';
@@ -13,6 +12,7 @@ import { selectJobListEntry } from '@/redux/selectors/jobs';
 import { selectBoxSizes, selectRateCard, selectSettings } from '@/redux/selectors/tables';
 import type { JobSummary } from '@/types/job';
 
+import { JobCard } from './JobCard';
 import { UnreadableJobCard } from './UnreadableJobCard';
 
 export interface JobToDelete {

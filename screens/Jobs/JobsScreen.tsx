@@ -9,6 +9,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/fields/SearchField';
 import { CONTENT_COLUMN, createStyles, SPACING } from '@/components/theme';
+import { useFocusedAction } from '@/hooks/useFocusedAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectSettings } from '@/redux/selectors/tables';
@@ -34,17 +35,14 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
     }, [dispatch]),
   );
 
-  function createJob(): void {
-    // The second tap of a double tap arrives after the first has navigated.
-    if (!navigation.isFocused()) return;
-
+  const createJob = useFocusedAction(() => {
     const result = dispatch(startJob());
     if (result.status === 'limitReached') navigation.navigate('Upgrade', { reason: 'jobLimit' });
     if (result.status === 'added') {
       setQuery('');
       navigation.navigate('JobEditor', { jobId: result.jobId, intent: 'create' });
     }
-  }
+  });
 
   const openJob = useCallback(
     (jobId: string) => navigation.navigate('JobDetail', { jobId }),

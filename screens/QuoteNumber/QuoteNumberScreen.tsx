@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { FormScreen } from '@/components/common/FormScreen';
 import { Notice } from '@/components/common/Notice';
 import { NumberField } from '@/components/fields/NumberField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { formatQuoteNumber } from '@/domain/quote/quoteNumber';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectNextQuoteNumber } from '@/redux/selectors/tables';
@@ -25,7 +25,7 @@ export function QuoteNumberScreen({ navigation }: ScreenProps<'QuoteNumber'>): R
   }
 
   return (
-    <SettingsForm title="Quote numbers" onBack={navigation.goBack} onDone={confirmOrClose}>
+    <FormScreen title="Quote numbers" onBack={navigation.goBack} onDone={confirmOrClose}>
       <Card>
         <NumberField
           label="Next quote number"
@@ -58,6 +58,6 @@ export function QuoteNumberScreen({ navigation }: ScreenProps<'QuoteNumber'>): R
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Section } from '@/components/common/Section';
 import { NumberField } from '@/components/fields/NumberField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { TextField } from '@/components/fields/TextField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { PAPER_LABELS } from '@/data/paper';
 import { formatQuoteNumber } from '@/domain/quote/quoteNumber';
 import { useSettings } from '@/hooks/useSettings';
@@ -38,7 +38,7 @@ export function QuoteSettingsScreen({
   const nextQuoteNumber = useAppSelector(selectNextQuoteNumber);
 
   return (
-    <SettingsForm title="Quotes" subtitle="Issued quotes do not change" onBack={navigation.goBack}>
+    <FormScreen title="Quotes" subtitle="Issued quotes do not change" onBack={navigation.goBack}>
       <TaxSection autoFocus={route.params?.intent === 'enterTax'} />
       <Section title="Contract" footnote="Empty fields print nothing.">
         <Card>
@@ -96,6 +96,6 @@ export function QuoteSettingsScreen({
           />
         </RowGroup>
       </Section>
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { PriceTable } from '@/components/cards/PriceTable';
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { TextButton } from '@/components/common/TextButton';
 import { NameField } from '@/components/fields/NameField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { canEditRateCard } from '@/domain/entitlement/getAccess';
 import { priceExampleMove } from '@/domain/pricing/priceExampleMove';
 import { useAccess } from '@/hooks/useAccess';
@@ -33,7 +33,7 @@ export function RateCardEditorScreen({
   }
 
   return (
-    <SettingsForm
+    <FormScreen
       title={card.name}
       subtitle={card.isDefault ? 'Default rate card' : 'Rate card'}
       summary={<ExampleTotal volumeM3={volumeM3} total={price.total} />}
@@ -81,6 +81,6 @@ export function RateCardEditorScreen({
           <PriceTable price={price} taxName={settings.taxName} taxPct={card.taxPct} />
         </Card>
       </Section>
-    </SettingsForm>
+    </FormScreen>
   );
 }

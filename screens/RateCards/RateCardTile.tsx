@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Figure } from '@/components/common/Figure';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
@@ -54,14 +55,13 @@ export function RateCardTile({
         </View>
         <View style={styles.wrappingRow}>
           {Object.entries(figures).map(([label, amount]) => (
-            <View key={label} style={styles.figure}>
-              <AppText variant="caption" color="textSecondary">
-                {label}
-              </AppText>
-              <AppText variant="strong" isNumeric>
-                {amount}
-              </AppText>
-            </View>
+            <Figure
+              key={label}
+              label={label}
+              value={amount}
+              variant="strong"
+              style={styles.figure}
+            />
           ))}
         </View>
       </Touchable>

@@ -9,6 +9,7 @@ import { AddBar } from '@/components/settings/AddBar';
 import { SettingsList } from '@/components/settings/SettingsList';
 import { canEditRateCard } from '@/domain/entitlement/getAccess';
 import { useAccess } from '@/hooks/useAccess';
+import { useFocusedAction } from '@/hooks/useFocusedAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRateCards } from '@/redux/selectors/tables';
 import { addRateCard, deleteRateCard, duplicateRateCard } from '@/redux/thunks/rateCards';
@@ -35,12 +36,10 @@ export function RateCardsScreen({ navigation }: ScreenProps<'RateCards'>): React
     if (rateCardId) navigation.navigate('RateCardEditor', { rateCardId, isNew: true });
   }
 
-  function addCard(): void {
-    // The second tap of a double tap arrives after the first has navigated.
-    if (!navigation.isFocused()) return;
+  const addCard = useFocusedAction(() => {
     if (access.canManageRateCards) editNewCard(dispatch(addRateCard()));
     else openUpgrade();
-  }
+  });
 
   return (
     <Screen>

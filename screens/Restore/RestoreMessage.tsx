@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -23,12 +22,8 @@ export function RestoreMessage({
         <StateMessage {...messageProps} />
       </ScreenBody>
       <BottomBar>
-        <Button label={buttonLabel} onPress={onPress} style={styles.button} />
+        <Button label={buttonLabel} onPress={onPress} fillsRow />
       </BottomBar>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -89,7 +88,7 @@ export function RestorePreview({
         />
       </PlanList>
       <BottomBar>
-        <Button {...getMainAction()} style={styles.button} />
+        <Button {...getMainAction()} fillsRow />
       </BottomBar>
       {isConfirming && (
         <ConfirmDialog
@@ -105,7 +104,3 @@ export function RestorePreview({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { BottomBar } from '@/components/common/BottomBar';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
-import { Screen } from '@/components/common/Screen';
-import { ScreenBody } from '@/components/common/ScreenBody';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
 import { NameField } from '@/components/fields/NameField';
 import { NumberField } from '@/components/fields/NumberField';
@@ -44,51 +39,43 @@ export function RoomDetailsScreen({ navigation, route }: ScreenProps<'RoomDetail
   }
 
   return (
-    <Screen>
-      <ScreenHeader title="Room details" subtitle={room.name} onBack={navigation.goBack} />
-      <ScreenBody>
-        <Card>
-          <NameField
-            label="Room name"
-            value={room.name}
-            onChange={(name) => dispatch(updateRoom(reference, { name }))}
+    <FormScreen title="Room details" subtitle={room.name} onBack={navigation.goBack}>
+      <Card>
+        <NameField
+          label="Room name"
+          value={room.name}
+          onChange={(name) => dispatch(updateRoom(reference, { name }))}
+        />
+        {MEASUREMENTS.map(({ field, label, measure }) => (
+          <NumberField
+            key={field}
+            label={label}
+            measure={measure}
+            value={room[field]}
+            range={RANGES[field]}
+            decimalCount={2}
+            isLast={field === 'ceilingHeightM'}
+            onChange={(value) => dispatch(updateRoom(reference, { [field]: value }))}
+            onClear={() => dispatch(updateRoom(reference, { [field]: null }))}
           />
-          {MEASUREMENTS.map(({ field, label, measure }) => (
-            <NumberField
-              key={field}
-              label={label}
-              measure={measure}
-              value={room[field]}
-              range={RANGES[field]}
-              decimalCount={2}
-              isLast={field === 'ceilingHeightM'}
-              onChange={(value) => dispatch(updateRoom(reference, { [field]: value }))}
-              onClear={() => dispatch(updateRoom(reference, { [field]: null }))}
-            />
-          ))}
-        </Card>
-        <Section title="Type" footnote="The type and the floor area set the box estimate.">
-          <RoomTypeChips
-            selectedType={room.type}
-            onSelect={(type) => dispatch(setRoomType(reference, type))}
-          />
-        </Section>
-        <RowGroup>
-          <ListRow icon="content-copy" title="Duplicate room" trailing={null} onPress={openCopy} />
-          <ListRow
-            isDestructive
-            icon="trash-can-outline"
-            title="Delete room"
-            trailing={null}
-            onPress={deleteAndLeave}
-          />
-        </RowGroup>
-      </ScreenBody>
-      <BottomBar>
-        <Button label="Done" style={styles.main} onPress={navigation.goBack} />
-      </BottomBar>
-    </Screen>
+        ))}
+      </Card>
+      <Section title="Type" footnote="The type and the floor area set the box estimate.">
+        <RoomTypeChips
+          selectedType={room.type}
+          onSelect={(type) => dispatch(setRoomType(reference, type))}
+        />
+      </Section>
+      <RowGroup>
+        <ListRow icon="content-copy" title="Duplicate room" trailing={null} onPress={openCopy} />
+        <ListRow
+          isDestructive
+          icon="trash-can-outline"
+          title="Delete room"
+          trailing={null}
+          onPress={deleteAndLeave}
+        />
+      </RowGroup>
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FloorPlanView } from '@/components/cards/FloorPlanView';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -14,6 +13,7 @@ import type { Item } from '@/types/item';
 import type { RoomReference } from '@/types/job';
 import type { Navigation } from '@/types/navigation';
 
+import { FloorPlanView } from './FloorPlanView';
 import { ItemSummary } from './ItemSummary';
 import { ItemSwitch } from './ItemSwitch';
 import { ItemTags } from './ItemTags';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { NameField } from '@/components/fields/NameField';
 import { NumberField } from '@/components/fields/NumberField';
 import { DeleteButton } from '@/components/settings/DeleteButton';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useListEntry } from '@/hooks/useListEntry';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/tables';
@@ -27,7 +27,7 @@ export function SavedChargeEditorScreen({
   );
 
   return (
-    <SettingsForm
+    <FormScreen
       title={isNew ? 'Add saved charge' : 'Saved charge'}
       actions={
         storedCharge && (
@@ -63,6 +63,6 @@ export function SavedChargeEditorScreen({
           onChange={(unitPrice) => saveChanges({ unitPrice })}
         />
       </Card>
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { useFormatter } from '@/components/format/useFormatter';
 import { AddBar } from '@/components/settings/AddBar';
 import { SettingsList } from '@/components/settings/SettingsList';
+import { useFocusedAction } from '@/hooks/useFocusedAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/tables';
 import { createEntryId } from '@/redux/thunks/settings';
@@ -18,12 +19,10 @@ export function SavedChargesScreen({ navigation }: ScreenProps<'SavedCharges'>):
   const { formatRate } = useFormatter();
   const { savedCharges } = useAppSelector(selectSettings);
 
-  function addCharge(): void {
-    // The second tap of a double tap arrives after the first has navigated.
-    if (!navigation.isFocused()) return;
+  const addCharge = useFocusedAction(() => {
     const chargeId = dispatch(createEntryId('savedCharges'));
     if (chargeId) navigation.navigate('SavedChargeEditor', { chargeId });
-  }
+  });
 
   return (
     <Screen>

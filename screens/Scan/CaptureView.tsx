@@ -63,14 +63,14 @@ export function CaptureView({
             variant="secondary"
             isDisabled={isFinishing}
             onPress={onRetry}
-            style={styles.button}
+            fillsRow
           />
         )}
         <Button
           label={isPartial ? 'Keep partial' : 'Finish'}
           isBusy={isFinishing}
           onPress={() => finish({ isPartial })}
-          style={styles.button}
+          fillsRow
         />
       </ScanPanel>
     </>
@@ -85,5 +85,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.lg,
     borderBottomRightRadius: RADII.lg,
   },
-  button: { flexGrow: 1 },
 });

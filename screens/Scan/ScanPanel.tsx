@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { Figure } from '@/components/common/Figure';
 import { Icon } from '@/components/common/Icon';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useFormatter } from '@/components/format/useFormatter';
@@ -46,14 +47,15 @@ export function ScanPanel({
           </View>
           <View style={styles.row}>
             {counts.map(({ label, value }) => (
-              <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.count}>
-                <AppText variant="caption" color="onHeaderSecondary">
-                  {label}
-                </AppText>
-                <AppText variant="title" isNumeric>
-                  {value}
-                </AppText>
-              </View>
+              <Figure
+                key={label}
+                accessible
+                aria-label={`${label}: ${value}`}
+                label={label}
+                value={value}
+                labelColor="onHeaderSecondary"
+                style={styles.count}
+              />
             ))}
           </View>
         </ScrollView>

@@ -83,7 +83,7 @@ export function SignatureScreen({
           isDisabled={!drawing}
           isBusy={isSigning}
           onPress={sign}
-          style={styles.mainButton}
+          fillsRow
         />
       </BottomBar>
       {isOfferOpen && (
@@ -109,5 +109,4 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingVertical: SPACING.lg,
   },
-  mainButton: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { RadioMark } from '@/components/common/ListRow';
+import { RadioMark } from '@/components/common/RadioMark';
 import { Touchable } from '@/components/common/Touchable';
 import { createStyles, RADII, SPACING } from '@/components/theme';
 import type { Offer } from '@/types/billing';

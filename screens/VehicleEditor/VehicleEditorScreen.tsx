@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FormScreen } from '@/components/common/FormScreen';
 import { NameField } from '@/components/fields/NameField';
 import { NumberField } from '@/components/fields/NumberField';
 import { DeleteButton } from '@/components/settings/DeleteButton';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useListEntry } from '@/hooks/useListEntry';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/tables';
@@ -28,7 +28,7 @@ export function VehicleEditorScreen({
   );
 
   return (
-    <SettingsForm
+    <FormScreen
       title={isNew ? 'Add vehicle' : 'Vehicle'}
       actions={
         storedVehicle && (
@@ -73,6 +73,6 @@ export function VehicleEditorScreen({
           onChange={(payloadKg) => saveChanges({ payloadKg })}
         />
       </Card>
-    </SettingsForm>
+    </FormScreen>
   );
 }

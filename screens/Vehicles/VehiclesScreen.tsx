@@ -8,6 +8,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { useFormatter } from '@/components/format/useFormatter';
 import { AddBar } from '@/components/settings/AddBar';
 import { SettingsList } from '@/components/settings/SettingsList';
+import { useFocusedAction } from '@/hooks/useFocusedAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/tables';
 import { createEntryId } from '@/redux/thunks/settings';
@@ -18,12 +19,10 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNo
   const { formatTotalVolume, formatWeight } = useFormatter();
   const { vehicles } = useAppSelector(selectSettings);
 
-  function addVehicle(): void {
-    // The second tap of a double tap arrives after the first has navigated.
-    if (!navigation.isFocused()) return;
+  const addVehicle = useFocusedAction(() => {
     const vehicleId = dispatch(createEntryId('vehicles'));
     if (vehicleId) navigation.navigate('VehicleEditor', { vehicleId });
-  }
+  });
 
   return (
     <Screen>

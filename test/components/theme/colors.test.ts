@@ -55,7 +55,7 @@ describe.each([
 });
 
 it.each([
-  [SCANNER_COLORS.textSecondary, SCANNER_COLORS.background],
+  [DARK_COLORS.textSecondary, SCANNER_COLORS.background],
   [PAPER_COLORS.guide, PAPER_COLORS.background],
 ])('%s on %s, which both schemes share, has a contrast of 4.5:1', (foreground, background) => {
   expect(calculateContrast(foreground, background)).toBeGreaterThanOrEqual(4.5);

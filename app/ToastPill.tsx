@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { TextButton, type TextButtonProps } from '@/components/common/TextButton';
 import {
   createStyles,
   MIN_TARGET_SIZE,
@@ -10,10 +13,6 @@ import {
   TRANSITION_DURATION_MS,
 } from '@/components/theme';
 import type { IconName } from '@/types/icon';
-
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { TextButton, type TextButtonProps } from './TextButton';
 
 const ICONS = {
   success: 'check-circle',

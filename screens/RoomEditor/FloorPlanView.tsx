@@ -1,47 +1,38 @@
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { FloorPlanDrawing } from '@/components/cards/FloorPlanDrawing';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { createStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/components/theme';
+import { MIN_TARGET_SIZE } from '@/components/theme';
 import { getItemIcon } from '@/domain/catalogue/getItemIcon';
 import { canFitIcon, createPlanGeometry } from '@/domain/scan/planGeometry';
 import type { FloorPlan, PlanPoint } from '@/types/floorPlan';
 import type { Item } from '@/types/item';
-
-import { FloorPlanDrawing } from './FloorPlanDrawing';
+import { indexById } from '@/utils/indexById';
 
 const ICON_SIZE = 16;
-const THUMBNAIL_STROKE_SCALE = 2;
 
-interface PlanProps {
+interface FloorPlanViewProps {
   plan: FloorPlan;
   items: Item[];
-}
-
-interface FloorPlanViewProps extends PlanProps {
   /** Width / height. The plan takes the width of its parent. */
-  aspectRatio?: number;
-  selectedItemId?: string | null;
+  aspectRatio: number;
+  selectedItemId: string | null;
   onSelect(itemId: string): void;
-}
-
-function indexItems(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
 }
 
 /** A floor plan to scale, with a button on each piece of furniture. */
 export function FloorPlanView({
   plan,
   items,
-  aspectRatio = 4 / 3,
+  aspectRatio,
   selectedItemId,
   onSelect,
 }: FloorPlanViewProps): ReactNode {
-  const styles = useStyles();
   const [layoutWidth, setLayoutWidth] = useState(0);
   const geometry = useMemo(() => createPlanGeometry(plan, aspectRatio), [plan, aspectRatio]);
-  const itemsById = indexItems(items);
+  const itemsById = indexById(items);
   const pieces = geometry.pieces.flatMap((piece) => {
     const item = itemsById.get(piece.itemId);
     return item ? { ...piece, item } : [];
@@ -105,26 +96,7 @@ export function FloorPlanView({
   );
 }
 
-/** A decorative square plan, in place of an `IconTile`. */
-export const FloorPlanThumbnail = memo(function FloorPlanThumbnail({
-  plan,
-  items,
-  size = 42,
-}: PlanProps & { size?: number }): ReactNode {
-  const styles = useStyles();
-
-  return (
-    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
-      <FloorPlanDrawing
-        geometry={createPlanGeometry(plan, 1)}
-        itemsById={indexItems(items)}
-        strokeScale={THUMBNAIL_STROKE_SCALE}
-      />
-    </View>
-  );
-});
-
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   plan: { width: '100%' },
   piece: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   minimumTarget: {
@@ -133,11 +105,4 @@ const useStyles = createStyles((colors) => ({
     height: MIN_TARGET_SIZE,
     margin: -MIN_TARGET_SIZE / 2,
   },
-  thumbnail: {
-    padding: SPACING.xs,
-    borderRadius: RADII.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
+});

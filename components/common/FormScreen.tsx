@@ -1,41 +1,41 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { BottomBar } from '@/components/common/BottomBar';
-import { Button } from '@/components/common/Button';
-import { Screen } from '@/components/common/Screen';
-import { ScreenBody } from '@/components/common/ScreenBody';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { BottomBar } from './BottomBar';
+import { Button } from './Button';
+import { Screen } from './Screen';
+import { ScreenBody } from './ScreenBody';
+import { ScreenHeader } from './ScreenHeader';
 
-interface SettingsFormProps {
+interface FormScreenProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
   /** Figures beside the Done button, which stay in view above the keyboard. */
   summary?: ReactNode;
+  doneLabel?: string;
   onBack(): void;
   /** Defaults to `onBack`, for a form that saves each change at once. */
   onDone?(): void;
   children: ReactNode;
 }
 
-export function SettingsForm({
+/** A screen of fields with a Done button. */
+export function FormScreen({
   summary,
+  doneLabel = 'Done',
   onBack,
   onDone = onBack,
   children,
   ...headerProps
-}: SettingsFormProps): ReactNode {
+}: FormScreenProps): ReactNode {
   return (
     <Screen>
       <ScreenHeader {...headerProps} onBack={onBack} />
       <ScreenBody>{children}</ScreenBody>
       <BottomBar>
         {summary}
-        <Button label="Done" onPress={onDone} style={styles.done} />
+        <Button label={doneLabel} onPress={onDone} fillsRow />
       </BottomBar>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ done: { flexGrow: 1 } });

@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
-import { FloorPlanView } from '@/components/cards/FloorPlanView';
 import { LIVING_ROOM } from '@/dev/scanner/livingRoom';
 import { convertCapturedRoom } from '@/domain/scan/convertCapturedRoom';
+import { FloorPlanView } from '@/screens/RoomEditor/FloorPlanView';
 
 const { floorPlan, items: scannedItems } = convertCapturedRoom(LIVING_ROOM);
 
@@ -17,7 +17,8 @@ function renderPlan({ items = scannedItems, selectedName = '' } = {}) {
     <FloorPlanView
       plan={floorPlan!}
       items={items}
-      selectedItemId={findItemId(selectedName)}
+      aspectRatio={4 / 3}
+      selectedItemId={findItemId(selectedName) ?? null}
       onSelect={onSelect}
     />,
   );
