@@ -143,8 +143,7 @@ describe('Restore', () => {
     await press('Restore backup');
     expect(screen.getByRole('heading', { name: 'The restore did not finish' })).toBeOnTheScreen();
     app.repository.shouldFailWrites = false;
-    // The second Retry belongs to the toast of the failed save.
-    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]!);
+    await press('Try again');
     await flushUpdates();
     await press('Restore backup');
 
