@@ -27,7 +27,7 @@ export const billingOutcomeSchema = z.enum([
   'unavailable',
 ]);
 
-export interface FakeStoreState {
+export interface FakeBillingState {
   outcome: z.infer<typeof billingOutcomeSchema>;
   /** What the store account owns. It outlives the app's data. */
   entitlement: StoreEntitlement;
@@ -49,7 +49,7 @@ const PERIOD_MONTH_COUNTS = { monthly: 1, yearly: 12 };
 export class FakeBilling implements Billing {
   constructor(
     private readonly clock: Clock,
-    readonly state: FakeStoreState = { outcome: 'succeed', entitlement: NO_PURCHASE },
+    readonly state: FakeBillingState = { outcome: 'succeed', entitlement: NO_PURCHASE },
   ) {}
 
   async getOffers(): Promise<Offer[]> {

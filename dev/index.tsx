@@ -3,11 +3,11 @@ import { registerRootComponent } from 'expo';
 import { Suspense } from 'react';
 import { Platform } from 'react-native';
 
+import { createBrowserFakes } from '@/dev/browser/createBrowserFakes';
 import { createDeviceServices } from '@/lib/createDeviceServices';
 import type { CameraPermission } from '@/types/scanner';
 import type { Services } from '@/types/services';
 
-import { createBrowserStandIns } from './browser/createBrowserStandIns';
 import { growMultilineFields } from './browser/growMultilineFields';
 import { reportFontScale } from './browser/reportFontScale';
 import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
@@ -23,7 +23,7 @@ const GRANTED_PERMISSION: CameraPermission = {
 const services: Services = {
   ...createDeviceServices(),
   ...(Platform.OS === 'web' && {
-    ...createBrowserStandIns(),
+    ...createBrowserFakes(),
     cameraPermission: GRANTED_PERMISSION,
   }),
 };

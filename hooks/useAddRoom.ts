@@ -15,9 +15,9 @@ const ROOM_ROUTE_NAMES: string[] = ['Catalogue', 'RoomEditor'] satisfies (keyof 
 
 interface AddRoom {
   /** Opens the full sheet, with `roomType` or a likely type selected. */
-  open(roomType?: RoomType): void;
+  openFullSheet(roomType?: RoomType): void;
   /** Opens the quick sheet, in which one tap on a type continues with the remembered source. */
-  openQuick(): void;
+  openQuickSheet(): void;
   /** Null while the sheet is closed. */
   sheetProps: AddRoomSheetProps | null;
 }
@@ -54,8 +54,9 @@ export function useAddRoom(jobId: string): AddRoom {
   }
 
   return {
-    open: (roomType = hasRooms ? 'bedroom' : 'livingRoom') => setForm({ kind: 'full', roomType }),
-    openQuick: () =>
+    openFullSheet: (roomType = hasRooms ? 'bedroom' : 'livingRoom') =>
+      setForm({ kind: 'full', roomType }),
+    openQuickSheet: () =>
       setForm({ kind: 'quick', source: canScan ? (lastSource ?? 'scan') : 'manual' }),
     sheetProps: form && { form, canScan, onStart: startRoom, onClose: () => setForm(null) },
   };

@@ -29,16 +29,16 @@ export interface RestorePlan {
   jobs: PlannedJob[];
 }
 
-export type Source = 'phone' | 'file';
-export type ConflictResolution = Source | 'both';
+export type RestoreSource = 'phone' | 'file';
+export type ConflictResolution = RestoreSource | 'both';
 
 export const RESTORED_TABLE_NAMES = ['settings', 'rateCards', 'boxSizes'] as const;
 export type RestoredTableName = (typeof RESTORED_TABLE_NAMES)[number];
 
-/** `choice`: the result depends on the `Source` that the user chooses. */
+/** `choice`: the result depends on the `RestoreSource` that the user chooses. */
 export type TableOutcome = 'leave' | 'restore' | 'choice';
 
-export interface RestoreChoices extends Record<RestoredTableName, Source> {
+export interface RestoreChoices extends Record<RestoredTableName, RestoreSource> {
   /** Keyed by job id. A conflict without an entry keeps both versions. */
   conflicts: Record<string, ConflictResolution>;
 }

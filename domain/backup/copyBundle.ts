@@ -2,7 +2,7 @@ import type { JobBundle } from '@/types/backup';
 import type { Job } from '@/types/job';
 import { hashText } from '@/utils/hashText';
 
-import { markName } from './markName';
+import { appendNameSuffix } from './appendNameSuffix';
 
 /** Keeps the creation time, so the copy is listed beside its original, within 80 characters. */
 const ID_PREFIX_LENGTH = 60;
@@ -16,7 +16,7 @@ export function getCopyId({ id, versionVector }: Job): string {
 export function copyBundle({ job, snapshots, signatures }: JobBundle): JobBundle {
   const jobId = getCopyId(job);
   return {
-    job: { ...job, id: jobId, customerName: markName(job.customerName, 'restored copy') },
+    job: { ...job, id: jobId, customerName: appendNameSuffix(job.customerName, 'restored copy') },
     snapshots: snapshots.map((snapshot) => ({ ...snapshot, jobId })),
     signatures: signatures.map((signature) => ({ ...signature, jobId })),
   };

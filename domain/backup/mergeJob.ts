@@ -47,7 +47,7 @@ export function getResolution({ conflicts }: RestoreChoices, jobId: string): Con
   return conflicts[jobId] ?? 'both';
 }
 
-export function compareJob({ stored, hasCopy }: PhoneVersion, file: JobBundle): JobOutcome {
+export function getJobOutcome({ stored, hasCopy }: PhoneVersion, file: JobBundle): JobOutcome {
   if (stored.status === 'missing') return 'add';
   const copyOutcome = hasCopy ? 'leave' : 'copy';
   if (stored.status === 'unreadable') return copyOutcome;
@@ -77,7 +77,7 @@ export function mergeJob(
   launchId: string,
 ): JobBundle[] {
   const { stored, hasCopy } = phoneVersion;
-  const outcome = compareJob(phoneVersion, file);
+  const outcome = getJobOutcome(phoneVersion, file);
   if (outcome === 'leave') return [];
   if (outcome === 'copy') return [copyBundle(file)];
   if (stored.status !== 'found') return [file];

@@ -5,10 +5,10 @@ import { findRateCard } from '@/domain/pricing/findRateCard';
 import type { BackupFile } from '@/types/backup';
 import type { Job } from '@/types/job';
 import type { RateCard } from '@/types/price';
-import type { Source } from '@/types/restore';
+import type { RestoreSource } from '@/types/restore';
 import { hashText } from '@/utils/hashText';
 
-import { markName } from './markName';
+import { appendNameSuffix } from './appendNameSuffix';
 
 export interface RateCardMerge {
   rateCards: RateCard[];
@@ -16,7 +16,7 @@ export interface RateCardMerge {
   getRateCardId(job: Job): string;
 }
 
-export function areRatesUntouched(rateCards: RateCard[]): boolean {
+export function areRatesDefault(rateCards: RateCard[]): boolean {
   return isEqual(rateCards, [EXAMPLE_RATE_CARD]);
 }
 
@@ -40,7 +40,11 @@ function matchById(cards: RateCard[], card: RateCard, id = card.id): RateCard {
     const isNameUsed = cards.some((candidate) => candidate.name === card.name);
     // With `replacedCardIds`, the added card could take over jobs that are on the phone.
     const { replacedCardIds: _replacedCardIds, ...fields } = card;
-    return { ...fields, id, name: isNameUsed ? markName(card.name, 'imported') : card.name };
+    return {
+      ...fields,
+      id,
+      name: isNameUsed ? appendNameSuffix(card.name, 'imported') : card.name,
+    };
   }
   if (serializeRates(existingCard) === rates) return existingCard;
   return matchById(cards, card, `rates-${hashText(`${id} ${rates}`)}`);
@@ -60,9 +64,9 @@ export function mergeRateCards(
   phoneCards: RateCard[],
   file: BackupFile,
   restoredJobs: Job[],
-  source: Source,
+  source: RestoreSource,
 ): RateCardMerge {
-  if (areRatesUntouched(phoneCards)) {
+  if (areRatesDefault(phoneCards)) {
     return { rateCards: file.rateCards, getRateCardId: (job) => job.rateCardId };
   }
 

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { BackupFile } from '@/types/backup';
-import type { Source } from '@/types/restore';
+import type { RestoreSource } from '@/types/restore';
 import { printedSettingsSchema, type Settings } from '@/types/settings';
 import { indexById } from '@/utils/indexById';
 
@@ -10,7 +10,7 @@ interface SettingsMergeInput {
   /** The settings of a fresh install on this phone. */
   defaults: Settings;
   file: BackupFile;
-  source: Source;
+  source: RestoreSource;
   /** The currency then counts as chosen, and so does every setting when one job is imported. */
   hasOwnRates: boolean;
 }
@@ -20,7 +20,7 @@ function mergeList<Entry extends { id: string }>(
   phoneList: Entry[],
   fileList: Entry[],
   defaultList: Entry[],
-  source: Source,
+  source: RestoreSource,
 ): Entry[] {
   if (isEqual(phoneList, defaultList)) return fileList;
   if (isEqual(fileList, defaultList)) return phoneList;
@@ -32,7 +32,7 @@ function mergeList<Entry extends { id: string }>(
   return [...entries.values()];
 }
 
-function areDetailsUntouched({ phone, defaults, file, hasOwnRates }: SettingsMergeInput): boolean {
+function areDetailsDefault({ phone, defaults, file, hasOwnRates }: SettingsMergeInput): boolean {
   return (
     isEqual(printedSettingsSchema.parse(phone), printedSettingsSchema.parse(defaults)) &&
     phone.logoFileName === null &&
@@ -43,7 +43,7 @@ function areDetailsUntouched({ phone, defaults, file, hasOwnRates }: SettingsMer
 /** Leaves the quote counter, `hasDepthSensor` and `lastBackupAt` as they are on the phone. */
 export function mergeSettings(input: SettingsMergeInput): Settings {
   const { phone, defaults, file, source } = input;
-  const usesFileDetails = source === 'file' || areDetailsUntouched(input);
+  const usesFileDetails = source === 'file' || areDetailsDefault(input);
   if (file.kind === 'job') return usesFileDetails ? { ...phone, ...file.settings } : phone;
 
   const { vehicles, savedCharges, customPieces, recentPieceIds, lastRoomSource } = file.settings;

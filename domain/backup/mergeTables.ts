@@ -15,7 +15,7 @@ import type {
 import type { Settings } from '@/types/settings';
 
 import { getResolution } from './mergeJob';
-import { areRatesUntouched, mergeRateCards, type RateCardMerge } from './mergeRateCards';
+import { areRatesDefault, mergeRateCards, type RateCardMerge } from './mergeRateCards';
 import { mergeSettings } from './mergeSettings';
 
 export interface PhoneTables extends Pick<Tables, RestoredTableName> {
@@ -45,11 +45,11 @@ export function mergeTables(
   const restoredJobs = jobs
     .filter((plannedJob) => usesFileVersion(plannedJob, choices))
     .map(({ bundle }) => bundle.job);
-  const hasOwnRates = !areRatesUntouched(phone.rateCards);
+  const hasOwnRates = !areRatesDefault(phone.rateCards);
   // Importing one job must not reprice the jobs of an owner who has kept the default volumes.
-  const areBoxesUntouched =
+  const areBoxSizesDefault =
     isEqual(phone.boxSizes, DEFAULT_BOX_SIZES) && !(hasOwnRates && file.kind === 'job');
-  const usesFileBoxes = choices.boxSizes === 'file' || areBoxesUntouched;
+  const usesFileBoxes = choices.boxSizes === 'file' || areBoxSizesDefault;
 
   return {
     ...mergeRateCards(phone.rateCards, file, restoredJobs, choices.rateCards),

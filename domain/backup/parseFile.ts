@@ -13,20 +13,20 @@ import type { RestoreProblem } from '@/types/restore';
 import { mapInBatches } from '@/utils/mapInBatches';
 
 import { findHeaderDefect, findJobDefect, hasDuplicateIds } from './findDefects';
-import { describeDamage, PROBLEMS } from './problems';
+import { describeDamage, RESTORE_PROBLEMS } from './problems';
 
 export type ParseResult = { file: BackupFile } | { problem: RestoreProblem };
 
 const envelopeSchema = z.looseObject({ format: z.literal(FILE_FORMAT) });
 
 /** Enough to reach the `format` field, also after an editor has sorted the keys. */
-const OPENING_LENGTH = 1000;
+const PREFIX_LENGTH = 1000;
 
 function hasFormatField(text: string): boolean {
   // UTF-16 that is read as UTF-8 has a NUL beside each character.
-  const opening = text.slice(0, OPENING_LENGTH).replace(/[\s\0]/g, '');
+  const prefix = text.slice(0, PREFIX_LENGTH).replace(/[\s\0]/g, '');
   const formatField = `"format":"${FILE_FORMAT}"`;
-  return opening.includes(formatField) || `{${formatField}`.startsWith(opening);
+  return prefix.includes(formatField) || `{${formatField}`.startsWith(prefix);
 }
 
 function parseJson(text: string): unknown {
@@ -49,34 +49,36 @@ function parseBundle(value: unknown, index: number): JobBundle | string {
   return defect ? `Job ${index + 1} ${defect}` : data;
 }
 
-function refuseAsDamaged(defect: string): ParseResult {
+function createDamageResult(defect: string): ParseResult {
   return { problem: describeDamage(defect) };
 }
 
 /** Validates the whole of `text`. Unknown fields are dropped. */
 export async function parseFile(text: string, onProgress: ProgressListener): Promise<ParseResult> {
   // A decoder puts U+FFFD in place of invalid bytes. An exported file holds it only as an escape.
-  if (hasFormatField(text) && text.includes('\uFFFD')) return { problem: PROBLEMS.encoding };
+  if (hasFormatField(text) && text.includes('\uFFFD'))
+    return { problem: RESTORE_PROBLEMS.encoding };
 
   const json = parseJson(text);
-  if (json === undefined && hasFormatField(text)) return { problem: PROBLEMS.truncated };
+  if (json === undefined && hasFormatField(text)) return { problem: RESTORE_PROBLEMS.truncated };
   const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) return { problem: PROBLEMS.foreign };
-  if (Number(envelope.schemaVersion) > SCHEMA_VERSION) return { problem: PROBLEMS.newer };
+  if (!envelope) return { problem: RESTORE_PROBLEMS.foreign };
+  if (Number(envelope.schemaVersion) > SCHEMA_VERSION) return { problem: RESTORE_PROBLEMS.newer };
 
   const { data: header, error } = fileHeaderSchema.safeParse(envelope);
-  if (error) return refuseAsDamaged(`It ${describeInvalidField(error)}`);
+  if (error) return createDamageResult(`It ${describeInvalidField(error)}`);
   const headerDefect = findHeaderDefect(header);
-  if (headerDefect) return refuseAsDamaged(headerDefect);
-  if (!Array.isArray(envelope.jobs)) return refuseAsDamaged('It has no list of jobs.');
+  if (headerDefect) return createDamageResult(headerDefect);
+  if (!Array.isArray(envelope.jobs)) return createDamageResult('It has no list of jobs.');
   if (header.kind === 'job' && envelope.jobs.length !== 1) {
-    return refuseAsDamaged('A shared job file must hold exactly one job.');
+    return createDamageResult('A shared job file must hold exactly one job.');
   }
 
   const results = await mapInBatches(envelope.jobs, onProgress, parseBundle);
   const jobDefect = results.find((result) => typeof result === 'string');
-  if (jobDefect) return refuseAsDamaged(jobDefect);
+  if (jobDefect) return createDamageResult(jobDefect);
   const jobs = results.filter((result) => typeof result !== 'string');
-  if (hasDuplicateIds(jobs.map(({ job }) => job))) return refuseAsDamaged('It lists a job twice.');
+  if (hasDuplicateIds(jobs.map(({ job }) => job)))
+    return createDamageResult('It lists a job twice.');
   return { file: { ...header, jobs } };
 }

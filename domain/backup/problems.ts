@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES } from '@/types/backup';
 import type { RestoreProblem } from '@/types/restore';
 
-export const PROBLEMS = {
+export const RESTORE_PROBLEMS = {
   tooLarge: {
     title: 'The file is too large',
     message: `Roomtally opens files of up to ${MAX_FILE_BYTES / 1_000_000} MB.`,

@@ -10,7 +10,7 @@ export function createLaunchId(uuid: string): string {
   return uuid.slice(-LAUNCH_ID_LENGTH);
 }
 
-function hasUnseenEdit(vector: VersionVector, other: VersionVector): boolean {
+function hasEditNotIn(vector: VersionVector, other: VersionVector): boolean {
   return Object.entries(vector).some(([launchId, count]) => count > (other[launchId] ?? 0));
 }
 
@@ -19,8 +19,8 @@ export function compareVectors(
   vector: VersionVector,
   other: VersionVector,
 ): 'equal' | 'older' | 'newer' | 'concurrent' {
-  const isBehind = hasUnseenEdit(other, vector);
-  if (hasUnseenEdit(vector, other)) return isBehind ? 'concurrent' : 'newer';
+  const isBehind = hasEditNotIn(other, vector);
+  if (hasEditNotIn(vector, other)) return isBehind ? 'concurrent' : 'newer';
   return isBehind ? 'older' : 'equal';
 }
 

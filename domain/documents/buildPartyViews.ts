@@ -1,7 +1,7 @@
+import { describeFloorAccess } from '@/domain/job/describeFloorAccess';
 import type { QuoteContent } from '@/types/quote';
 
-import { describeAccess } from './describeAccess';
-import { tidyText, tidyTexts } from './tidyText';
+import { normalizeText, normalizeTexts } from './normalizeText';
 
 export interface PartyView {
   label: string;
@@ -13,14 +13,14 @@ type PrintedJob = QuoteContent['job'];
 
 /** Returns no view when nothing was entered for the customer. */
 export function buildCustomerViews(label: string, job: PrintedJob): PartyView[] {
-  const name = tidyText(job.customerName);
-  const lines = tidyTexts([job.phone, job.email]);
+  const name = normalizeText(job.customerName);
+  const lines = normalizeTexts([job.phone, job.email]);
   return name === '' && lines.length === 0 ? [] : [{ label, name, lines }];
 }
 
 /** Returns a view for each end of the move that has an address or a floor. */
 export function buildAddressViews(job: PrintedJob): PartyView[] {
-  const ends = [
+  const addresses = [
     {
       label: 'Moving from',
       address: job.originAddress,
@@ -29,11 +29,11 @@ export function buildAddressViews(job: PrintedJob): PartyView[] {
     },
     { label: 'Moving to', address: job.destAddress, floor: job.destFloor, hasLift: job.destLift },
   ];
-  return ends
+  return addresses
     .filter(({ address, floor }) => address.trim() !== '' || floor !== 0)
     .map(({ label, address, floor, hasLift }) => ({
       label,
       name: '',
-      lines: tidyTexts([address, describeAccess(floor, hasLift)]),
+      lines: normalizeTexts([address, describeFloorAccess(floor, hasLift)]),
     }));
 }

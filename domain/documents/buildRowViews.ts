@@ -5,7 +5,7 @@ import type { QuotedRoom } from '@/types/quote';
 import { BOX_SIZES, type BoxSizes } from '@/types/room';
 import type { Formatter } from '@/utils/createFormatter';
 
-import { tidyText } from './tidyText';
+import { normalizeText } from './normalizeText';
 
 /** A larger quantity gets a blank for a count, since its tick boxes would fill the page. */
 const MAX_TICK_COUNT = 40;
@@ -46,7 +46,7 @@ export function buildRowViews(room: QuotedRoom, options: InventoryOptions): RowV
     .map((item) => ({
       name: item.name,
       handling: (item.handling ?? []).map((flag) => HANDLING_FLAGS[flag].label).join(' · '),
-      note: tidyText(item.note ?? ''),
+      note: normalizeText(item.note ?? ''),
       size: formatter.formatDimensions(item),
       ...describeAmount(item.qty, calculateItemVolume(item)),
     }));

@@ -7,9 +7,9 @@ import { buildInventoryView } from './buildInventoryView';
 import { buildMoveFacts } from './buildMoveFacts';
 import { buildAddressViews, buildCustomerViews } from './buildPartyViews';
 import type { JobDocumentInput } from './jobDocument';
+import { normalizeTexts } from './normalizeText';
 import { renderDocument } from './renderDocument';
 import { LIST_TEMPLATE } from './templates/documents';
-import { tidyTexts } from './tidyText';
 
 function describeVehicle(volumeM3: number, vehicles: Vehicle[]): string {
   const plan = chooseVehicle(volumeM3, vehicles);
@@ -19,7 +19,7 @@ function describeVehicle(volumeM3: number, vehicles: Vehicle[]): string {
 
 function listServices({ packing, extraCharges }: Job): string {
   const extraLabels = extraCharges.map(({ label }) => label);
-  return tidyTexts([packing ? 'Packing' : '', ...extraLabels]).join('\n');
+  return normalizeTexts([packing ? 'Packing' : '', ...extraLabels]).join('\n');
 }
 
 export function renderCrewSheetHtml(input: JobDocumentInput): string {

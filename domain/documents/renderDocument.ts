@@ -4,10 +4,10 @@ import type { PrintedSettings } from '@/types/settings';
 
 import type { InventoryView } from './buildInventoryView';
 import type { PartyView } from './buildPartyViews';
+import { normalizeText, normalizeTexts } from './normalizeText';
 import { LAYOUT_TEMPLATE } from './templates/documents';
 import { PARTIALS } from './templates/partials';
 import { STYLES } from './templates/styles';
-import { tidyText, tidyTexts } from './tidyText';
 
 /** What follows the entitlement when a document is rendered, and is never part of a snapshot. */
 export interface Branding {
@@ -31,7 +31,7 @@ export interface DocumentView {
 
 function omitEmpty(entries: LabelledText[]): LabelledText[] {
   return entries
-    .map(({ label, text }) => ({ label, text: tidyText(text) }))
+    .map(({ label, text }) => ({ label, text: normalizeText(text) }))
     .filter(({ text }) => text !== '');
 }
 
@@ -42,17 +42,17 @@ export function renderDocument<View extends DocumentView>(
   settings: PrintedSettings,
   branding: Branding,
 ): string {
-  const taxNumber = tidyText(settings.companyTaxNumber);
+  const taxNumber = normalizeText(settings.companyTaxNumber);
   const completeView = {
     ...view,
     ...branding,
     styles: STYLES,
     facts: omitEmpty(view.facts),
     notes: omitEmpty(view.notes),
-    companyName: tidyText(settings.companyName),
-    companyLines: tidyTexts([
+    companyName: normalizeText(settings.companyName),
+    companyLines: normalizeTexts([
       settings.companyAddress,
-      tidyTexts([settings.companyPhone, settings.companyEmail]).join(' · '),
+      normalizeTexts([settings.companyPhone, settings.companyEmail]).join(' · '),
       taxNumber && `Tax or registration no. ${taxNumber}`,
     ]),
   };

@@ -9,9 +9,9 @@ import { createFormatter } from '@/utils/createFormatter';
 import { buildInventoryView } from './buildInventoryView';
 import { buildMoveFacts } from './buildMoveFacts';
 import { buildAddressViews, buildCustomerViews } from './buildPartyViews';
+import { normalizeText, normalizeTexts } from './normalizeText';
 import { renderDocument, type Branding } from './renderDocument';
 import { QUOTE_TEMPLATE } from './templates/documents';
-import { tidyText, tidyTexts } from './tidyText';
 
 const PRICE_BASIS_TEXTS: Record<PrintedSettings['priceBasis'], string> = {
   unstated: '',
@@ -63,11 +63,11 @@ export function renderQuoteHtml(
       { label: 'Notes', text: job.customerNotes },
       {
         label: 'Terms',
-        text: tidyTexts([PRICE_BASIS_TEXTS[settings.priceBasis], settings.terms]).join('\n'),
+        text: normalizeTexts([PRICE_BASIS_TEXTS[settings.priceBasis], settings.terms]).join('\n'),
       },
     ],
     signature: signature && { ...signature, signedOn: formatDate(signature.signedOn, 'long') },
-    footerNote: tidyText(settings.footerNote),
+    footerNote: normalizeText(settings.footerNote),
     inventoryTitle: 'Inventory',
     inventory,
   };

@@ -6,12 +6,12 @@ import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
 
 interface JobLimit {
   max: number;
-  measure(job: Job): number;
+  getValue(job: Job): number;
   message: string;
 }
 
-function sumOverRooms(job: Job, measure: (room: Room) => number): number {
-  return job.rooms.reduce((sum, room) => sum + measure(room), 0);
+function sumOverRooms(job: Job, getValue: (room: Room) => number): number {
+  return job.rooms.reduce((sum, room) => sum + getValue(room), 0);
 }
 
 /** Switched-off items count, so that switching one on is never refused. */
@@ -25,9 +25,13 @@ export function measureJobBytes(job: Job): number {
   return countUtf8Bytes(JSON.stringify(measuredFields));
 }
 
-function createCountLimit(max: number, pluralNoun: string, measure: JobLimit['measure']): JobLimit {
+function createCountLimit(
+  max: number,
+  pluralNoun: string,
+  getValue: JobLimit['getValue'],
+): JobLimit {
   const message = `A job can have up to ${max.toLocaleString('en-GB')} ${pluralNoun}.`;
-  return { max, measure, message };
+  return { max, getValue, message };
 }
 
 const LIMITS: JobLimit[] = [
@@ -39,7 +43,7 @@ const LIMITS: JobLimit[] = [
   createCountLimit(JOB_LIMITS.extraChargeCount, 'extra charges', (job) => job.extraCharges.length),
   {
     max: JOB_LIMITS.sizeBytes,
-    measure: measureJobBytes,
+    getValue: measureJobBytes,
     message: `A job can hold up to ${JOB_LIMITS.sizeBytes / 1000} KB. Shorten its notes or split it into two jobs.`,
   },
 ];
@@ -49,9 +53,9 @@ const LIMITS: JobLimit[] = [
  * `previousJob` already exceeded by as much is ignored, so an oversized job can be reduced.
  */
 export function checkJobLimits(job: Job, previousJob?: Job): string | null {
-  const exceededLimit = LIMITS.find(({ max, measure }) => {
-    const value = measure(job);
-    return value > max && (!previousJob || value > measure(previousJob));
+  const exceededLimit = LIMITS.find(({ max, getValue }) => {
+    const value = getValue(job);
+    return value > max && (!previousJob || value > getValue(previousJob));
   });
   return exceededLimit?.message ?? null;
 }

@@ -21,7 +21,7 @@ export function sumAmounts(lines: PriceLine[]): number {
   return lines.reduce((sum, line) => sum.plus(line.amount), new Big(0)).toNumber();
 }
 
-function priceLine(line: UnpricedLine, currency: string): PriceLine {
+function calculateLine(line: UnpricedLine, currency: string): PriceLine {
   const amount = new Big(line.quantity).times(line.unitPrice).times(line.floorCount ?? 1);
   return { ...line, amount: roundMoney(amount, currency) };
 }
@@ -35,13 +35,13 @@ function countStairFloors(floor: number, hasLift: boolean): number {
 function buildRateLines(input: PriceInput): PriceLine[] {
   const { rateCard, unitSystem } = input;
   const volume = toPrintedTotalVolume(input.volumeM3, unitSystem);
-  const chargeByVolume = (ratePerM3: number): Pick<UnpricedLine, 'quantity' | 'unitPrice'> => ({
+  const getVolumeFactors = (ratePerM3: number): Pick<UnpricedLine, 'quantity' | 'unitPrice'> => ({
     quantity: volume,
     unitPrice: toPrintedUnits(ratePerM3, 'volumeRate', unitSystem),
   });
 
   const lines: UnpricedLine[] = [
-    { kind: 'moving', label: 'Moving', ...chargeByVolume(rateCard.pricePerM3) },
+    { kind: 'moving', label: 'Moving', ...getVolumeFactors(rateCard.pricePerM3) },
     {
       kind: 'distance',
       label: 'Distance',
@@ -51,18 +51,18 @@ function buildRateLines(input: PriceInput): PriceLine[] {
     {
       kind: 'stairs',
       label: 'Stair carry',
-      ...chargeByVolume(rateCard.stairCarryPerFloorPerM3),
+      ...getVolumeFactors(rateCard.stairCarryPerFloorPerM3),
       floorCount:
         countStairFloors(input.originFloor, input.originLift) +
         countStairFloors(input.destFloor, input.destLift),
     },
   ];
   if (input.packing) {
-    lines.push({ kind: 'packing', label: 'Packing', ...chargeByVolume(rateCard.packingPerM3) });
+    lines.push({ kind: 'packing', label: 'Packing', ...getVolumeFactors(rateCard.packingPerM3) });
   }
 
   return lines
-    .map((line) => priceLine(line, input.currency))
+    .map((line) => calculateLine(line, input.currency))
     .filter(({ kind, amount }) => amount > 0 || kind === 'moving' || kind === 'packing');
 }
 
@@ -72,7 +72,7 @@ function buildExtraLines({ extraCharges, currency }: PriceInput): PriceLine[] {
     ({ label, unitPrice }) => label.trim() !== '' || unitPrice > 0,
   );
   return enteredCharges.map(({ label, qty, unitPrice }) =>
-    priceLine(
+    calculateLine(
       {
         kind: 'extra',
         label: label.trim() || 'Extra charge',

@@ -32,6 +32,10 @@ export function chooseVehicle(volumeM3: number, vehicles: readonly Vehicle[]): V
   if (volumeM3 <= 0) return null;
   const plans = vehicles
     .map((vehicle) => planLoads(volumeM3, vehicle))
-    .sort((a, b) => a.loadCount - b.loadCount || a.vehicle.grossVolumeM3 - b.vehicle.grossVolumeM3);
+    .sort(
+      (first, second) =>
+        first.loadCount - second.loadCount ||
+        first.vehicle.grossVolumeM3 - second.vehicle.grossVolumeM3,
+    );
   return plans[0] ?? null;
 }

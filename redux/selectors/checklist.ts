@@ -22,7 +22,7 @@ export function selectLoadedCount(state: RootState, jobId: string): number {
   return selectJobSummary(state, jobId)?.loadedCount ?? 0;
 }
 
-export function selectIsLoadingComplete(state: RootState, jobId: string): boolean {
+export function selectIsChecklistComplete(state: RootState, jobId: string): boolean {
   const pieceCount = selectPieceCount(state, jobId);
   return pieceCount > 0 && selectLoadedCount(state, jobId) === pieceCount;
 }

@@ -1,4 +1,4 @@
-import { compareJob, getResolution, mergeJob } from '@/domain/backup/mergeJob';
+import { getJobOutcome, getResolution, mergeJob } from '@/domain/backup/mergeJob';
 import {
   checkTableLimits,
   getLastQuoteNumber,
@@ -6,7 +6,7 @@ import {
   mergeTables,
   type TableMerge,
 } from '@/domain/backup/mergeTables';
-import { PROBLEMS } from '@/domain/backup/problems';
+import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectIsImportBlocked, selectPhoneTables } from '@/redux/selectors/restore';
 import { selectAreTablesReadable } from '@/redux/selectors/storage';
@@ -42,11 +42,11 @@ function restoreTables(file: BackupFile, merge: TableMerge): AppThunk<Promise<vo
     }
 
     const lastQuoteNumber = Math.max(phone.lastQuoteNumber, getLastQuoteNumber(file));
-    const isWholePhone = file.kind === 'backup' && selectJobCount(getState()) === 0;
+    const isFullRestore = file.kind === 'backup' && selectJobCount(getState()) === 0;
     const settings = {
       ...merge.settings,
       nextQuoteNumber: Math.max(phone.settings.nextQuoteNumber, lastQuoteNumber + 1),
-      lastBackupAt: phone.settings.lastBackupAt ?? (isWholePhone ? file.exportedAt : null),
+      lastBackupAt: phone.settings.lastBackupAt ?? (isFullRestore ? file.exportedAt : null),
     };
     const lastRevisions = mergeLastRevisions(phone.lastRevisions, file);
     // Rates come second: stored alone, they would make the phone's settings count as chosen.
@@ -76,19 +76,19 @@ function restoreJobs(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository, launchId }) => {
     const changedJobs = plan.jobs.filter(({ outcome }) => outcome !== 'leave');
-    const touchedJobIds: string[] = [];
+    const writtenJobIds: string[] = [];
     let unsavedJob: Job | undefined;
     try {
       await mapInBatches(changedJobs, onProgress, async ({ bundle, outcome }) => {
         const job = { ...bundle.job, rateCardId: getRateCardId(bundle.job) };
         const phoneVersion = await dispatch(readPhoneVersion(job));
-        if (compareJob(phoneVersion, bundle) !== outcome) {
+        if (getJobOutcome(phoneVersion, bundle) !== outcome) {
           throw new Error(`Job ${job.id} no longer has the planned outcome ${outcome}`);
         }
         const resolution = getResolution(choices, job.id);
         for (const merged of mergeJob(phoneVersion, { ...bundle, job }, resolution, launchId)) {
           // Recorded first: a rejected write may still have been stored.
-          touchedJobIds.push(merged.job.id);
+          writtenJobIds.push(merged.job.id);
           // The job comes last, so it never references a child that is not stored.
           await writeChildren(repository, merged);
           unsavedJob = merged.job;
@@ -97,7 +97,7 @@ function restoreJobs(
         }
       });
     } finally {
-      await dispatch(reloadJobs(touchedJobIds));
+      await dispatch(reloadJobs(writtenJobIds));
       // Queued for a retry: iOS reads a rejected write back from its cache, so a second restore in
       // this launch would skip the job.
       if (unsavedJob) dispatch(setJob(unsavedJob));
@@ -116,11 +116,11 @@ export function applyRestore(
 ): AppThunk<Promise<RestoreProblem | null>> {
   return async (dispatch, getState, { clock, locale }) => {
     // A pending write would replace a restored job.
-    if (!(await dispatch(retrySaves()))) return PROBLEMS.unsavedChanges;
+    if (!(await dispatch(retrySaves()))) return RESTORE_PROBLEMS.unsavedChanges;
 
     const state = getState();
-    if (!selectAreTablesReadable(state)) return PROBLEMS.unreadableTables;
-    if (selectIsImportBlocked(state, plan, clock.getNow())) return PROBLEMS.jobLimit;
+    if (!selectAreTablesReadable(state)) return RESTORE_PROBLEMS.unreadableTables;
+    if (selectIsImportBlocked(state, plan, clock.getNow())) return RESTORE_PROBLEMS.jobLimit;
     const merge = mergeTables(selectPhoneTables(state, locale), plan, choices);
     const limitProblem = checkTableLimits(merge);
     if (limitProblem) return limitProblem;
@@ -130,7 +130,7 @@ export function applyRestore(
       await dispatch(restoreJobs(plan, choices, merge, onProgress));
       return null;
     } catch {
-      return PROBLEMS.interrupted;
+      return RESTORE_PROBLEMS.interrupted;
     }
   };
 }

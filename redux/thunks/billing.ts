@@ -15,7 +15,7 @@ import {
 const BILLING_TIMEOUT_MS = 10_000;
 
 export type PurchaseOutcome = 'purchased' | 'cancelled' | BillingFailure;
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | BillingFailure;
+export type PurchaseRestoreOutcome = 'restored' | 'nothingToRestore' | BillingFailure;
 
 /** Resolves to the result of `request`, or to its failure. A timeout leaves `request` running. */
 async function settleRequest<Result>(request: Promise<Result>): Promise<Result | BillingFailure> {
@@ -72,7 +72,7 @@ export function purchaseProduct(product: Product): AppThunk<Promise<PurchaseOutc
   };
 }
 
-export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
+export function restorePurchases(): AppThunk<Promise<PurchaseRestoreOutcome>> {
   return async (dispatch, getState, { clock }) => {
     const failure = await settleRequest(dispatch(queryEntitlement('restore')));
     if (failure) return failure;

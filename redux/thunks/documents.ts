@@ -37,7 +37,7 @@ function loadBranding(): AppThunk<Promise<Branding>> {
   };
 }
 
-function printHtml(request: PdfRequest): AppThunk<Promise<PdfViewerProps>> {
+function printDocument(request: PdfRequest): AppThunk<Promise<PdfViewerProps>> {
   return async (_dispatch, _getState, { pdfRenderer }) => ({
     file: await pdfRenderer.renderPdf(request),
     html: request.html,
@@ -67,7 +67,9 @@ export function renderQuotePdf(reference: QuoteReference): AppThunk<Promise<PdfV
     const signature = selectSignature(getState(), reference) ?? null;
     const html = renderQuoteHtml(snapshot, signature, await dispatch(loadBranding()));
     const { paperSize } = snapshot.content.settings;
-    return dispatch(printHtml({ html, paperSize, jobId, fileName: getQuoteFileName(snapshot) }));
+    return dispatch(
+      printDocument({ html, paperSize, jobId, fileName: getQuoteFileName(snapshot) }),
+    );
   };
 }
 
@@ -93,6 +95,6 @@ export function renderJobPdf({
       today,
     });
     const fileName = `${fileNamePrefix}-${job.moveDate ?? today}.pdf`;
-    return dispatch(printHtml({ html, paperSize: settings.paperSize, jobId, fileName }));
+    return dispatch(printDocument({ html, paperSize: settings.paperSize, jobId, fileName }));
   };
 }

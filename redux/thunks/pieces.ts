@@ -52,7 +52,7 @@ export function removePiece(reference: RoomReference, piece: Piece): AppThunk {
 }
 
 /** Keeps `fields` as an own catalogue entry. Returns its id, or null when the catalogue is full. */
-export function keepCustomPiece(fields: Omit<Piece, 'id'>): AppThunk<string | null> {
+export function saveCustomPiece(fields: Omit<Piece, 'id'>): AppThunk<string | null> {
   return (dispatch, getState, { createId }) => {
     const { customPieces } = selectSettings(getState());
     const existingPiece = customPieces.find((piece) => hasSameNameAndSize(piece, fields));

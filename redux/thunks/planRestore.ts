@@ -1,7 +1,7 @@
 import { getCopyId } from '@/domain/backup/copyBundle';
-import { compareJob, type PhoneVersion } from '@/domain/backup/mergeJob';
+import { getJobOutcome, type PhoneVersion } from '@/domain/backup/mergeJob';
 import { parseFile, type ParseResult } from '@/domain/backup/parseFile';
-import { PROBLEMS } from '@/domain/backup/problems';
+import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { selectJobLoadStatus } from '@/redux/selectors/jobs';
 import type { AppThunk } from '@/redux/types';
 import { MAX_FILE_BYTES, type BackupFile, type ProgressListener } from '@/types/backup';
@@ -14,7 +14,7 @@ import { readJobBundle } from './jobBundles';
 import { retrySaves } from './saves';
 
 async function readFile(file: PickedFile, onProgress: ProgressListener): Promise<ParseResult> {
-  if (file.sizeBytes > MAX_FILE_BYTES) return { problem: PROBLEMS.tooLarge };
+  if (file.sizeBytes > MAX_FILE_BYTES) return { problem: RESTORE_PROBLEMS.tooLarge };
   onProgress({ doneCount: 0, totalCount: 0 });
   return parseFile(await file.readText(), onProgress);
 }
@@ -28,7 +28,7 @@ export function pickBackupFile(
       const file = await files.pickFile();
       return file && (await readFile(file, onProgress));
     } catch {
-      return { problem: PROBLEMS.readFailed };
+      return { problem: RESTORE_PROBLEMS.readFailed };
     }
   };
 }
@@ -53,7 +53,7 @@ export function planRestore(
       const { stored } = phoneVersion;
       return {
         bundle,
-        outcome: compareJob(phoneVersion, bundle),
+        outcome: getJobOutcome(phoneVersion, bundle),
         phoneUpdatedAt: stored.status === 'found' ? stored.value.job.updatedAt : null,
       };
     });

@@ -1,6 +1,6 @@
 import type { ChecklistRow } from '@/domain/inventory/checklistRows';
 import { resizeTicks, toggleTick } from '@/domain/inventory/ticks';
-import { selectIsLoadingComplete, selectRowTicks } from '@/redux/selectors/checklist';
+import { selectIsChecklistComplete, selectRowTicks } from '@/redux/selectors/checklist';
 import type { AppThunk } from '@/redux/types';
 import type { Tick } from '@/types/job';
 
@@ -15,7 +15,7 @@ function updateRowTicks(
     const ticks = getNewTicks(selectRowTicks(getState(), jobId, rowId), clock.getNow());
     dispatch(editJob(jobId, (job) => (job.ticks[rowId] = ticks)));
 
-    if (selectIsLoadingComplete(getState(), jobId)) haptics.signalSuccess();
+    if (selectIsChecklistComplete(getState(), jobId)) haptics.signalSuccess();
     else haptics.signalSelection();
   };
 }

@@ -59,7 +59,7 @@ export function CatalogueScreen({ navigation, route }: ScreenProps<'Catalogue'>)
         reference={reference}
         isCompact={query !== null}
         onDone={() => navigation.popTo('RoomEditor', reference, { merge: true })}
-        onNextRoom={addRoom.openQuick}
+        onNextRoom={addRoom.openQuickSheet}
       />
       {addRoom.sheetProps && <AddRoomSheet {...addRoom.sheetProps} />}
     </Screen>

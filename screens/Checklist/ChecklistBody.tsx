@@ -5,7 +5,7 @@ import { ScreenBody } from '@/components/common/ScreenBody';
 import { StateMessage } from '@/components/common/StateMessage';
 import { listChecklistEntries } from '@/domain/inventory/checklistEntries';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectIsLoadingComplete } from '@/redux/selectors/checklist';
+import { selectIsChecklistComplete } from '@/redux/selectors/checklist';
 import type { Room } from '@/types/room';
 
 import { ChecklistList } from './ChecklistList';
@@ -33,7 +33,7 @@ export function ChecklistBody({
     () => listChecklistEntries(rooms, query ?? '', hiddenRowIds),
     [rooms, query, hiddenRowIds],
   );
-  const isComplete = useAppSelector((state) => selectIsLoadingComplete(state, jobId));
+  const isComplete = useAppSelector((state) => selectIsChecklistComplete(state, jobId));
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && !isComplete) setIsReviewing(false);
 

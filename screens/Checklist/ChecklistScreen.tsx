@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { ChecklistBody } from './ChecklistBody';
 import { ChecklistMenu } from './ChecklistMenu';
-import { LoadingProgress } from './LoadingProgress';
+import { ChecklistProgress } from './ChecklistProgress';
 import { MoveDetailsSheet } from './MoveDetailsSheet';
 import { useChecklistFilter } from './useChecklistFilter';
 
@@ -54,7 +54,7 @@ export function ChecklistScreen({ navigation, route }: ScreenProps<'Checklist'>)
         }
       >
         {filter.query === null ? (
-          hasPieces && <LoadingProgress jobId={jobId} />
+          hasPieces && <ChecklistProgress jobId={jobId} />
         ) : (
           <SearchField
             autoFocus

@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { Sheet } from '@/components/sheets/Sheet';
-import { describeAccess } from '@/domain/documents/describeAccess';
+import { describeFloorAccess } from '@/domain/job/describeFloorAccess';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectJob } from '@/redux/selectors/jobs';
 
@@ -22,12 +22,12 @@ export function MoveDetailsSheet({ jobId, onClose }: MoveDetailsSheetProps): Rea
     {
       title: 'Moving from',
       text: job.originAddress || 'No address entered',
-      access: describeAccess(job.originFloor, job.originLift),
+      access: describeFloorAccess(job.originFloor, job.originLift),
     },
     {
       title: 'Moving to',
       text: job.destAddress || 'No address entered',
-      access: describeAccess(job.destFloor, job.destLift),
+      access: describeFloorAccess(job.destFloor, job.destLift),
     },
     { title: 'Customer’s phone', text: job.phone },
     { title: 'Notes on the quote', text: job.customerNotes },

@@ -9,7 +9,7 @@ import { hasSameNameAndSize } from '@/domain/catalogue/pieceRows';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/tables';
 import { moveItem } from '@/redux/thunks/items';
-import { keepCustomPiece } from '@/redux/thunks/pieces';
+import { saveCustomPiece } from '@/redux/thunks/pieces';
 import type { Item } from '@/types/item';
 import type { RoomReference } from '@/types/job';
 
@@ -35,7 +35,7 @@ export function ItemActions({ reference, item, index, itemCount }: ItemActionsPr
           title={isKept ? 'Kept in my catalogue' : 'Keep in my catalogue'}
           subtitle="Add it to any job from My items"
           trailing={null}
-          onPress={isKept ? undefined : () => dispatch(keepCustomPiece(item))}
+          onPress={isKept ? undefined : () => dispatch(saveCustomPiece(item))}
         />
       )}
       {itemCount > 1 && (

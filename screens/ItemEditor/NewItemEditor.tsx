@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRoom } from '@/redux/selectors/jobs';
 import { showErrorToast, showToast } from '@/redux/slices/toast';
 import { addItem } from '@/redux/thunks/items';
-import { keepCustomPiece } from '@/redux/thunks/pieces';
+import { saveCustomPiece } from '@/redux/thunks/pieces';
 import type { RoomReference } from '@/types/job';
 
 import { createItemDraft, hasDimensions } from './itemDraft';
@@ -56,7 +56,7 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
       dispatch(showErrorToast('Enter a name and a size.'));
       return;
     }
-    const catalogueId = shouldKeep ? dispatch(keepCustomPiece(draft)) : undefined;
+    const catalogueId = shouldKeep ? dispatch(saveCustomPiece(draft)) : undefined;
     if (catalogueId === null || dispatch(addItem(reference, { ...draft, catalogueId })) === null)
       return;
     dispatch(showToast({ message: `${draft.name} added`, tone: 'success' }));

@@ -60,7 +60,11 @@ export function JobOverview({ job }: { job: Job }): ReactNode {
               title="Rooms"
               action={
                 rooms.length > 0 && (
-                  <TextButton icon="plus" label="Add room" onPress={() => addRoom.open()} />
+                  <TextButton
+                    icon="plus"
+                    label="Add room"
+                    onPress={() => addRoom.openFullSheet()}
+                  />
                 )
               }
             />
@@ -78,7 +82,7 @@ export function JobOverview({ job }: { job: Job }): ReactNode {
                   variant="accent"
                   icon="plus"
                   label="Add room"
-                  onPress={() => addRoom.open()}
+                  onPress={() => addRoom.openFullSheet()}
                 />
               </StateMessage>
             </Card>
@@ -86,7 +90,7 @@ export function JobOverview({ job }: { job: Job }): ReactNode {
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            <ReviewCard job={job} onAddRoom={addRoom.open} />
+            <ReviewCard job={job} onAddRoom={addRoom.openFullSheet} />
             <TransportCard jobId={jobId} />
             <PriceSection job={job} />
             <QuotesSection job={job} />

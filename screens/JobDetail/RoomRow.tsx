@@ -55,7 +55,7 @@ export const RoomRow = memo(function RoomRow({
           label={`Delete ${room.name}`}
           onDelete={() => dispatch(deleteRoom(reference))}
         >
-          <View style={styles.backing}>
+          <View style={styles.opaqueBackground}>
             <ListRow
               title={room.name}
               subtitle={describeContents(room)}
@@ -79,5 +79,5 @@ export const RoomRow = memo(function RoomRow({
 
 const useStyles = createStyles((colors) => ({
   column: CONTENT_COLUMN,
-  backing: { backgroundColor: colors.surface },
+  opaqueBackground: { backgroundColor: colors.surface },
 }));

@@ -50,7 +50,7 @@ export function JobCard({
   ];
 
   return (
-    <View style={styles.backing}>
+    <View style={styles.opaqueBackground}>
       <Touchable
         aria-label={facts.filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
@@ -122,7 +122,7 @@ function DateTile({ date }: { date: string | null }): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   // Hides the swipe action while the pressed card is translucent.
-  backing: { borderRadius: RADII.md, backgroundColor: colors.background },
+  opaqueBackground: { borderRadius: RADII.md, backgroundColor: colors.background },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   flexible: { flex: 1 },

@@ -68,7 +68,7 @@ function PricedJobCard({ summary, onOpen, onDelete }: PricedJobCardProps): React
   const { volumeM3, price } = priceJobSummary(summary, rateCard, boxSizes, settings);
   const title = getJobTitle(summary);
   // Validity no longer matters once the customer has accepted.
-  const awaitsAnswer = status === 'draft' || status === 'quoted';
+  const isAwaitingAnswer = status === 'draft' || status === 'quoted';
   const requestDelete = (): void => onDelete({ jobId, title });
 
   return (
@@ -78,7 +78,7 @@ function PricedJobCard({ summary, onOpen, onDelete }: PricedJobCardProps): React
         volumeM3={volumeM3}
         currentTotal={price.total}
         isQuoteExpired={
-          awaitsAnswer && latestQuote !== null && isQuoteExpired(latestQuote, clock.getNow())
+          isAwaitingAnswer && latestQuote !== null && isQuoteExpired(latestQuote, clock.getNow())
         }
         onPress={() => onOpen(jobId)}
         onDelete={requestDelete}

@@ -17,8 +17,8 @@ import { startJob } from '@/redux/thunks/jobDetails';
 import { discardBlankJobs } from '@/redux/thunks/jobs';
 import type { ScreenProps } from '@/types/navigation';
 
+import { HeaderLogo } from './HeaderLogo';
 import { JobList } from './JobList';
-import { LogoTile } from './LogoTile';
 import { NoJobs } from './NoJobs';
 
 export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
@@ -54,7 +54,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
       <ScreenHeader
         title="Jobs"
         subtitle={companyName || 'Roomtally'}
-        leading={<LogoTile />}
+        leading={<HeaderLogo />}
         actions={
           <IconButton
             variant="header"

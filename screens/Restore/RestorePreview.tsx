@@ -10,7 +10,7 @@ import {
   getTableOutcomes,
   mergeTables,
 } from '@/domain/backup/mergeTables';
-import { PROBLEMS } from '@/domain/backup/problems';
+import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsImportBlocked, selectPhoneTables } from '@/redux/selectors/restore';
@@ -29,7 +29,7 @@ interface RestorePreviewProps {
 }
 
 /** The choice of rate cards is not among these: it only changes the default. */
-function overwritesOwnData({ settings, boxSizes, conflicts }: RestoreChoices): boolean {
+function willOverwriteOwnData({ settings, boxSizes, conflicts }: RestoreChoices): boolean {
   return [settings, boxSizes, ...Object.values(conflicts)].includes('file');
 }
 
@@ -64,14 +64,14 @@ export function RestorePreview({
     if (isUpToDate) return { label: 'Choose another file', onPress: onChooseFile };
     return {
       label: plan.file.kind === 'job' ? 'Import job' : 'Restore backup',
-      onPress: () => (overwritesOwnData(choices) ? setIsConfirming(true) : onRestore(choices)),
+      onPress: () => (willOverwriteOwnData(choices) ? setIsConfirming(true) : onRestore(choices)),
     };
   }
 
   return (
     <>
       <PlanList plan={plan} choices={choices} onResolve={resolveConflict}>
-        {isBlocked && <Notice {...PROBLEMS.jobLimit} icon="lock-outline" />}
+        {isBlocked && <Notice {...RESTORE_PROBLEMS.jobLimit} icon="lock-outline" />}
         {isUpToDate && (
           <Notice
             tone="success"

@@ -9,7 +9,7 @@ import {
   RESTORED_TABLE_NAMES,
   type RestoreChoices,
   type RestoredTableName,
-  type Source,
+  type RestoreSource,
   type TableOutcome,
 } from '@/types/restore';
 
@@ -54,7 +54,7 @@ interface TableChoicesProps {
   kind: BackupFile['kind'];
   outcomes: Record<RestoredTableName, TableOutcome>;
   choices: RestoreChoices;
-  onChange(name: RestoredTableName, source: Source): void;
+  onChange(name: RestoredTableName, source: RestoreSource): void;
 }
 
 export function TableChoices({ kind, outcomes, choices, onChange }: TableChoicesProps): ReactNode {

@@ -63,7 +63,7 @@ export function RoomEditorScreen({ navigation, route }: ScreenProps<'RoomEditor'
             shortLabel="Next"
             variant="secondary"
             style={styles.button}
-            onPress={addRoom.openQuick}
+            onPress={addRoom.openQuickSheet}
           />
           <Button
             label="Add items"

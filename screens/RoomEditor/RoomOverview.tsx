@@ -14,7 +14,7 @@ import type { RoomReference } from '@/types/job';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AfterScanStep } from './AfterScanStep';
-import { PlanCard } from './PlanCard';
+import { FloorPlanCard } from './FloorPlanCard';
 
 interface RoomOverviewProps {
   reference: RoomReference;
@@ -36,7 +36,7 @@ export function RoomOverview({
 
   const { items, floorPlan } = room;
   const includedCount = items.filter((item) => item.included).length;
-  const doubtfulCount = items.filter((item) => item.needsCheck).length;
+  const uncheckedCount = items.filter((item) => item.needsCheck).length;
 
   return (
     <View style={styles.overview}>
@@ -47,7 +47,7 @@ export function RoomOverview({
         />
       )}
       {floorPlan && (
-        <PlanCard
+        <FloorPlanCard
           reference={reference}
           plan={floorPlan}
           items={items}
@@ -64,7 +64,9 @@ export function RoomOverview({
       {items.length > 0 ? (
         <Section
           title={`Items · ${includedCount} of ${items.length} moving`}
-          action={doubtfulCount > 0 && <Pill tone="warning" label={`${doubtfulCount} to check`} />}
+          action={
+            uncheckedCount > 0 && <Pill tone="warning" label={`${uncheckedCount} to check`} />
+          }
         />
       ) : (
         <Card>

@@ -33,7 +33,7 @@ export function CaptureView({
   ...topBarProps
 }: CaptureViewProps): ReactNode {
   const { LiveView } = useServices().roomScanner;
-  const { progress, instruction, problem, isFinishing, finish } = useCapture(onResult);
+  const { progress, instruction, problem, isFinishing, finishScan } = useCapture(onResult);
   useWakeLock();
 
   if (problem && !progress) {
@@ -69,7 +69,7 @@ export function CaptureView({
         <Button
           label={isPartial ? 'Keep partial' : 'Finish'}
           isBusy={isFinishing}
-          onPress={() => finish({ isPartial })}
+          onPress={() => finishScan({ isPartial })}
           fillsRow
         />
       </ScanPanel>

@@ -13,7 +13,7 @@ interface Capture {
   instruction: ScanInstruction;
   problem: ScanProblem | null;
   isFinishing: boolean;
-  finish(options: { isPartial: boolean }): Promise<void>;
+  finishScan(options: { isPartial: boolean }): Promise<void>;
 }
 
 function convertNonEmptyRoom(capturedRoom: unknown): ScanResult {
@@ -41,7 +41,7 @@ export function useCapture(onResult: (scan: ScanResult) => void): Capture {
       try {
         setProgress(convertNonEmptyRoom(event.capturedRoom));
       } catch {
-        // An unusable update leaves the counts as they are; `finish` reports an unusable result.
+        // An unusable update leaves the counts as they are; `finishScan` reports an unusable result.
       }
     }
 
@@ -60,7 +60,7 @@ export function useCapture(onResult: (scan: ScanResult) => void): Capture {
     if (problem || isTooDark) haptics.signalWarning();
   }, [problem, isTooDark, haptics]);
 
-  async function finish({ isPartial }: { isPartial: boolean }): Promise<void> {
+  async function finishScan({ isPartial }: { isPartial: boolean }): Promise<void> {
     if (phaseRef.current !== 'capturing') return;
     phaseRef.current = 'finishing';
     setIsFinishing(true);
@@ -75,5 +75,5 @@ export function useCapture(onResult: (scan: ScanResult) => void): Capture {
     }
   }
 
-  return { progress, instruction, problem, isFinishing, finish };
+  return { progress, instruction, problem, isFinishing, finishScan };
 }

@@ -32,19 +32,19 @@ export function SignatureScreen({
   const job = useAppSelector((state) => selectJob(state, params.jobId));
   const quote = useAppSelector((state) => selectQuoteSummary(state, params));
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [isOfferOpen, setIsOfferOpen] = useState(false);
+  const [isAcceptDialogOpen, setIsAcceptDialogOpen] = useState(false);
   const drawing = createSignatureDrawing(strokes);
 
   // Unlike `goBack`, a second call does not leave the preview as well.
   function returnToPreview(): void {
-    setIsOfferOpen(false);
+    setIsAcceptDialogOpen(false);
     navigation.popTo('QuotePreview', params);
   }
 
-  const [sign, isSigning] = useExclusiveAction(async () => {
+  const [saveSignature, isSigning] = useExclusiveAction(async () => {
     if (!drawing || !(await dispatch(signQuote(params, drawing)))) return;
     haptics.signalSuccess();
-    if (job?.status === 'draft' || job?.status === 'quoted') setIsOfferOpen(true);
+    if (job?.status === 'draft' || job?.status === 'quoted') setIsAcceptDialogOpen(true);
     else returnToPreview();
   });
 
@@ -82,11 +82,11 @@ export function SignatureScreen({
           icon="check"
           isDisabled={!drawing}
           isBusy={isSigning}
-          onPress={sign}
+          onPress={saveSignature}
           fillsRow
         />
       </BottomBar>
-      {isOfferOpen && (
+      {isAcceptDialogOpen && (
         <ConfirmDialog
           icon="check-decagram-outline"
           title="Quote signed"

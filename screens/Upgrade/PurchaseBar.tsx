@@ -8,14 +8,14 @@ import { Notice } from '@/components/common/Notice';
 import { SPACING } from '@/components/theme';
 import type { Offer, Product } from '@/types/billing';
 
-import type { StoreMessage } from './messages';
+import type { BillingMessage } from './messages';
 import { describePrice } from './plans';
-import type { StoreRequest } from './useStoreRequest';
+import type { BillingRequest } from './useBillingRequest';
 
 interface PurchaseBarProps {
   offer: Offer | undefined;
-  message: StoreMessage | null;
-  pendingRequest: StoreRequest | null;
+  message: BillingMessage | null;
+  pendingRequest: BillingRequest | null;
   isPro: boolean;
   isLoadingOffers: boolean;
   onPurchase(product: Product): void;

@@ -21,8 +21,8 @@ import { PlanPicker } from './PlanPicker';
 import { listOtherOffers } from './plans';
 import { PurchaseBar } from './PurchaseBar';
 import { UpgradeHeader } from './UpgradeHeader';
+import { useBillingRequest } from './useBillingRequest';
 import { useOffers } from './useOffers';
-import { useStoreRequest } from './useStoreRequest';
 
 export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): ReactNode {
   const { clock } = useServices();
@@ -30,7 +30,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
   const entitlement = useAppSelector(selectEntitlement);
   const activeProduct = isPro ? entitlement.product : null;
   const [offersState, reloadOffers] = useOffers();
-  const { pendingRequest, message, sendRequest } = useStoreRequest(activeProduct);
+  const { pendingRequest, message, sendRequest } = useBillingRequest(activeProduct);
   const [product, setProduct] = useState<Product | null>(isPro ? null : 'yearly');
 
   const status = getPlanStatus(entitlement, clock.getNow());

@@ -1,18 +1,18 @@
 import type { Tone } from '@/components/theme';
 import { FREE_JOB_LIMIT } from '@/domain/entitlement/getAccess';
-import type { PurchaseOutcome, RestoreOutcome } from '@/redux/thunks/billing';
+import type { PurchaseOutcome, PurchaseRestoreOutcome } from '@/redux/thunks/billing';
 import type { BillingFailure } from '@/types/billing';
 import type { IconName } from '@/types/icon';
 import type { UpgradeReason } from '@/types/navigation';
 
-export interface StoreMessage {
+export interface BillingMessage {
   title: string;
   message: string;
   tone: Tone;
   icon?: IconName;
 }
 
-export const FAILURE_MESSAGES: Record<BillingFailure, StoreMessage> = {
+export const FAILURE_MESSAGES: Record<BillingFailure, BillingMessage> = {
   unreachable: {
     title: 'Needs a connection',
     message: 'The store did not answer.',
@@ -32,7 +32,7 @@ export const FAILURE_MESSAGES: Record<BillingFailure, StoreMessage> = {
   },
 };
 
-export const PURCHASE_MESSAGES: Record<PurchaseOutcome, StoreMessage> = {
+export const PURCHASE_MESSAGES: Record<PurchaseOutcome, BillingMessage> = {
   ...FAILURE_MESSAGES,
   unreachable: {
     ...FAILURE_MESSAGES.unreachable,
@@ -51,7 +51,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseOutcome, StoreMessage> = {
   },
 };
 
-export const RESTORE_MESSAGES: Record<RestoreOutcome, StoreMessage> = {
+export const RESTORE_MESSAGES: Record<PurchaseRestoreOutcome, BillingMessage> = {
   ...FAILURE_MESSAGES,
   restored: { title: 'Pro restored', message: 'Everything is unlocked.', tone: 'success' },
   nothingToRestore: {
@@ -62,7 +62,7 @@ export const RESTORE_MESSAGES: Record<RestoreOutcome, StoreMessage> = {
   },
 };
 
-export const REASON_MESSAGES: Record<UpgradeReason, Pick<StoreMessage, 'title' | 'message'>> = {
+export const REASON_MESSAGES: Record<UpgradeReason, Pick<BillingMessage, 'title' | 'message'>> = {
   jobLimit: {
     title: `Free keeps ${FREE_JOB_LIMIT} jobs`,
     message: 'Get Pro, or delete a job to make room.',

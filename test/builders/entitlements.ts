@@ -1,4 +1,4 @@
-import { FakeBilling, NO_PURCHASE, type FakeStoreState } from '@/dev/FakeBilling';
+import { FakeBilling, NO_PURCHASE, type FakeBillingState } from '@/dev/FakeBilling';
 import type { Entitlement } from '@/types/billing';
 
 import { TEST_NOW, toTimestamp } from '.';
@@ -14,7 +14,7 @@ export function buildSubscription(overrides: Partial<Entitlement> = {}): Entitle
   };
 }
 
-export function buildBilling(overrides: Partial<FakeStoreState> = {}): FakeBilling {
-  const state: FakeStoreState = { outcome: 'succeed', entitlement: NO_PURCHASE, ...overrides };
+export function buildBilling(overrides: Partial<FakeBillingState> = {}): FakeBilling {
+  const state: FakeBillingState = { outcome: 'succeed', entitlement: NO_PURCHASE, ...overrides };
   return new FakeBilling({ getNow: () => new Date(TEST_NOW) }, state);
 }

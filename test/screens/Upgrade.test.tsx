@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { FakeStoreState } from '@/dev/FakeBilling';
+import type { FakeBillingState } from '@/dev/FakeBilling';
 import type { Entitlement } from '@/types/billing';
 
 import { buildJob, LIFETIME_ENTITLEMENT, toTimestamp } from '../builders';
@@ -18,12 +18,12 @@ import {
 
 const LAPSED_SUBSCRIPTION = buildSubscription({ expiresAt: toTimestamp('2027-01-01T10:00') });
 
-function renderAtJobLimit(storeState: Partial<FakeStoreState> = {}, entitlement?: Entitlement) {
+function renderAtJobLimit(storeState: Partial<FakeBillingState> = {}, entitlement?: Entitlement) {
   const jobs = [buildJob(), buildJob({ customerName: 'Tom Reilly' })];
   return renderApp({ jobs, entitlement, services: { billing: buildBilling(storeState) } });
 }
 
-async function openUpgrade(storeState?: Partial<FakeStoreState>, entitlement?: Entitlement) {
+async function openUpgrade(storeState?: Partial<FakeBillingState>, entitlement?: Entitlement) {
   const app = await renderAtJobLimit(storeState, entitlement);
   await press('New job');
   return app;

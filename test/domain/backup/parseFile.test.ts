@@ -1,6 +1,6 @@
 import { copyBundle } from '@/domain/backup/copyBundle';
 import { parseFile } from '@/domain/backup/parseFile';
-import { PROBLEMS } from '@/domain/backup/problems';
+import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { measureJobBytes } from '@/domain/job/checkJobLimits';
 import type { BackupFile, JobBundle } from '@/types/backup';
 import { JOB_LIMITS } from '@/types/limits';
@@ -60,27 +60,29 @@ describe('an intact file', () => {
 describe('a refused file', () => {
   it('is incomplete when it is truncated at any length', async () => {
     for (let length = 0; length < TEXT.trimEnd().length; length += 1) {
-      expect(await parseText(TEXT.slice(0, length))).toEqual({ problem: PROBLEMS.truncated });
+      expect(await parseText(TEXT.slice(0, length))).toEqual({
+        problem: RESTORE_PROBLEMS.truncated,
+      });
     }
   });
 
   it.each(['%PDF-1.7 \uFFFD', 'name,volume\nSofa,1', '[]', 'null', '{"format":"other"}', '{"a":'])(
     'is foreign when it holds %j',
     async (text) => {
-      expect(await parseText(text)).toEqual({ problem: PROBLEMS.foreign });
+      expect(await parseText(text)).toEqual({ problem: RESTORE_PROBLEMS.foreign });
     },
   );
 
   it('is newer when its version is higher, whatever else it holds', async () => {
     const text = JSON.stringify({ format: 'roomtally', schemaVersion: 2 });
 
-    expect(await parseText(text)).toEqual({ problem: PROBLEMS.newer });
+    expect(await parseText(text)).toEqual({ problem: RESTORE_PROBLEMS.newer });
   });
 
   it.each(['utf16le', 'latin1'] as const)('names the encoding when saved as %s', async (name) => {
     const text = Buffer.from(JSON.stringify(FILE), name).toString('utf8');
 
-    expect(await parseText(text)).toEqual({ problem: PROBLEMS.encoding });
+    expect(await parseText(text)).toEqual({ problem: RESTORE_PROBLEMS.encoding });
   });
 
   it.each<[string, Partial<Record<keyof BackupFile | 'logoBase64', unknown>>]>([

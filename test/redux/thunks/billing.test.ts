@@ -1,5 +1,5 @@
 import { FREE_ENTITLEMENT } from '@/data/defaults';
-import { LATE_RESPONSE_DELAY_MS, NO_PURCHASE, type FakeStoreState } from '@/dev/FakeBilling';
+import { LATE_RESPONSE_DELAY_MS, NO_PURCHASE, type FakeBillingState } from '@/dev/FakeBilling';
 import { selectEntitlement } from '@/redux/selectors/tables';
 import { selectToast } from '@/redux/slices/toast';
 import {
@@ -16,7 +16,7 @@ import { buildBilling, buildSubscription } from '../../builders/entitlements';
 import { createStoreServices, startStore } from '../../support/launchStore';
 import { seedRepository } from '../../support/seedRepository';
 
-async function launchWithBilling(storeState: Partial<FakeStoreState>, entitlement?: Entitlement) {
+async function launchWithBilling(storeState: Partial<FakeBillingState>, entitlement?: Entitlement) {
   const billing = buildBilling(storeState);
   const haptics = { signalSelection() {}, signalSuccess() {}, signalWarning() {} };
   const services = createStoreServices({ billing, haptics });

@@ -2,7 +2,7 @@ import { CATALOGUE, PIECES_BY_ID } from '@/data/catalogue';
 import { getPieceFields } from '@/domain/catalogue/pieceRows';
 import { selectSettings } from '@/redux/selectors/tables';
 import { selectToast } from '@/redux/slices/toast';
-import { addPiece, keepCustomPiece, removePiece } from '@/redux/thunks/pieces';
+import { addPiece, removePiece, saveCustomPiece } from '@/redux/thunks/pieces';
 import { buildItem, buildSettings } from '@/test/builders';
 import { launchRoom } from '@/test/support/launchRoom';
 import { launchStore } from '@/test/support/launchStore';
@@ -72,12 +72,12 @@ describe('removePiece', () => {
   });
 });
 
-describe('keepCustomPiece', () => {
+describe('saveCustomPiece', () => {
   it('keeps one entry for the same name and size', async () => {
     const { store } = await launchStore();
 
-    store.dispatch(keepCustomPiece(buildItem()));
-    store.dispatch(keepCustomPiece(buildItem()));
+    store.dispatch(saveCustomPiece(buildItem()));
+    store.dispatch(saveCustomPiece(buildItem()));
 
     expect(selectSettings(store.getState()).customPieces).toHaveLength(1);
   });
@@ -86,7 +86,7 @@ describe('keepCustomPiece', () => {
     const customPieces = Array.from({ length: 500 }, () => buildItem());
     const { store } = await launchStore({ settings: buildSettings({ customPieces }) });
 
-    expect(store.dispatch(keepCustomPiece(buildItem({ name: 'Harp' })))).toBeNull();
+    expect(store.dispatch(saveCustomPiece(buildItem({ name: 'Harp' })))).toBeNull();
     expect(selectToast(store.getState())?.message).toContain('500');
   });
 });

@@ -1,5 +1,5 @@
 import { getCopyId } from '@/domain/backup/copyBundle';
-import { PROBLEMS } from '@/domain/backup/problems';
+import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectNextQuoteNumber } from '@/redux/selectors/tables';
 import { pickBackupFile } from '@/redux/thunks/planRestore';
@@ -136,7 +136,7 @@ describe('the free limit', () => {
 
   it.each([
     ['lets a backup exceed it', { jobs }, BACKUP_TEXT, null, 3],
-    ['refuses a new shared job', { jobs }, jobText, PROBLEMS.jobLimit, 2],
+    ['refuses a new shared job', { jobs }, jobText, RESTORE_PROBLEMS.jobLimit, 2],
     ['accepts a shared job that the phone has', { jobs: [jobs[0]!, BUNDLE.job] }, jobText, null, 2],
     ['does not apply to Pro', { jobs, entitlement: LIFETIME_ENTITLEMENT }, jobText, null, 3],
   ])('%s', async (_title, data, text, expectedProblem, expectedJobCount) => {
@@ -153,7 +153,7 @@ it('refuses an oversized file without reading it', async () => {
   phone.files.pickedFile = { name: 'video.mov', sizeBytes: MAX_FILE_BYTES + 1, readText };
 
   expect(await phone.dispatch(pickBackupFile(ignoreProgress))).toEqual({
-    problem: PROBLEMS.tooLarge,
+    problem: RESTORE_PROBLEMS.tooLarge,
   });
   expect(readText).not.toHaveBeenCalled();
 });
@@ -164,14 +164,14 @@ it('restores nothing while an edit is unsaved', async () => {
   phone.storage.capacityBytes = 0;
   await phone.changeJob(job.id, { crewNotes: 'Unsaved' });
 
-  expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(PROBLEMS.unsavedChanges);
+  expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(RESTORE_PROBLEMS.unsavedChanges);
 });
 
 it('stores a job whose write was rejected when the restore is repeated in the same launch', async () => {
   const phone = await launchPhone();
   phone.storage.chooseFault = ({ name, keys }) =>
     name === 'setItem' && keys.includes(`job:${JOB_ID}`) ? 'reject' : undefined;
-  expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(PROBLEMS.interrupted);
+  expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(RESTORE_PROBLEMS.interrupted);
   phone.storage.chooseFault = () => undefined;
 
   expect(await phone.restoreFile(BACKUP_TEXT)).toBeNull();

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/data/defaults';
 import { getTableOutcomes } from '@/domain/backup/mergeTables';
-import { PROBLEMS } from '@/domain/backup/problems';
+import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { selectPhoneTables } from '@/redux/selectors/restore';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectQuoteStatus } from '@/redux/selectors/quotes';
@@ -119,7 +119,7 @@ describe('settings and box volumes', () => {
   it('are not restored over an unreadable table', async () => {
     const phone = await launchPhone({}, new FakeStorage(new Map([['settings', '{']])));
 
-    expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(PROBLEMS.unreadableTables);
+    expect(await phone.restoreFile(BACKUP_TEXT)).toEqual(RESTORE_PROBLEMS.unreadableTables);
   });
 });
 

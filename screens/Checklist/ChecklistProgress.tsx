@@ -7,7 +7,7 @@ import { SPACING } from '@/components/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLoadedCount, selectPieceCount } from '@/redux/selectors/checklist';
 
-export function LoadingProgress({ jobId }: { jobId: string }): ReactNode {
+export function ChecklistProgress({ jobId }: { jobId: string }): ReactNode {
   const loadedCount = useAppSelector((state) => selectLoadedCount(state, jobId));
   const pieceCount = useAppSelector((state) => selectPieceCount(state, jobId));
 

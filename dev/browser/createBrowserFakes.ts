@@ -4,7 +4,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { createBrowserFiles } from './createBrowserFiles';
 
-type BrowserStandIns = Pick<
+type BrowserFakes = Pick<
   Services,
   'pdfRenderer' | 'PdfViewer' | 'files' | 'sharing' | 'datePicker' | 'links' | 'haptics'
 >;
@@ -12,7 +12,7 @@ type BrowserStandIns = Pick<
 function skipVibration(): void {}
 
 /** Replaces the device services that fail in a browser. The logo picker and wake lock work there. */
-export function createBrowserStandIns(): BrowserStandIns {
+export function createBrowserFakes(): BrowserFakes {
   return {
     ...createBrowserFiles(),
     PdfViewer: BrowserPdfViewer,

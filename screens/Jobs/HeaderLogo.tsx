@@ -5,7 +5,7 @@ import { BrandMark } from '@/components/illustrations/BrandMark';
 import { createStyles, PAPER_COLORS, RADII } from '@/components/theme';
 import { useLogoUri } from '@/hooks/useLogoUri';
 
-export function LogoTile(): ReactNode {
+export function HeaderLogo(): ReactNode {
   const styles = useStyles();
   const logoUri = useLogoUri();
 

@@ -6,25 +6,25 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { purchaseProduct, restorePurchases } from '@/redux/thunks/billing';
 import type { Product } from '@/types/billing';
 
-import { PURCHASE_MESSAGES, RESTORE_MESSAGES, type StoreMessage } from './messages';
+import { PURCHASE_MESSAGES, RESTORE_MESSAGES, type BillingMessage } from './messages';
 
-export type StoreRequest = Product | 'restore';
+export type BillingRequest = Product | 'restore';
 
-interface StoreRequestState {
-  pendingRequest: StoreRequest | null;
+interface BillingRequestState {
+  pendingRequest: BillingRequest | null;
   /** The outcome of the last request. */
-  message: StoreMessage | null;
-  sendRequest(request: StoreRequest): void;
+  message: BillingMessage | null;
+  sendRequest(request: BillingRequest): void;
 }
 
 /** Sends one purchase or restore at a time. `activeProduct` is null without Pro. */
-export function useStoreRequest(activeProduct: Product | null): StoreRequestState {
+export function useBillingRequest(activeProduct: Product | null): BillingRequestState {
   const dispatch = useAppDispatch();
-  const [lastRequest, setLastRequest] = useState<StoreRequest | null>(null);
+  const [lastRequest, setLastRequest] = useState<BillingRequest | null>(null);
   const [productAtRequest, setProductAtRequest] = useState(activeProduct);
-  const [message, setMessage] = useState<StoreMessage | null>(null);
+  const [message, setMessage] = useState<BillingMessage | null>(null);
 
-  const [sendRequest, isPending] = useExclusiveAction(async (request: StoreRequest) => {
+  const [sendRequest, isPending] = useExclusiveAction(async (request: BillingRequest) => {
     setLastRequest(request);
     setProductAtRequest(activeProduct);
     setMessage(null);

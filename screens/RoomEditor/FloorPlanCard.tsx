@@ -18,7 +18,7 @@ import { ItemSummary } from './ItemSummary';
 import { ItemSwitch } from './ItemSwitch';
 import { ItemTags } from './ItemTags';
 
-interface PlanCardProps {
+interface FloorPlanCardProps {
   reference: RoomReference;
   plan: FloorPlan;
   items: Item[];
@@ -27,13 +27,13 @@ interface PlanCardProps {
 }
 
 /** The floor plan, with the selected item below it, since its row may be far down the list. */
-export function PlanCard({
+export function FloorPlanCard({
   reference,
   plan,
   items,
   selectedItemId,
   onSelect,
-}: PlanCardProps): ReactNode {
+}: FloorPlanCardProps): ReactNode {
   const navigation = useNavigation<Navigation>();
   const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const item = items.find(({ id }) => id === selectedItemId);
