@@ -17,7 +17,7 @@ const SHORT_DURATION_MS = 3000;
 /** For a toast that needs reading or offers Undo. */
 const LONG_DURATION_MS = 7000;
 
-/** The height of a header's title row. A toast below it leaves the back button in reach. */
+/** The height of a header's title row. A toast below it does not cover the back button. */
 const HEADER_HEIGHT = 60;
 
 export function ToastHost(): ReactNode {

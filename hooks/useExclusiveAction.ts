@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 export function useExclusiveAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<void>,
 ): [runAction: (...args: Arguments) => Promise<void>, isRunning: boolean] {
-  // State alone would let through a second tap that arrives before the next render.
+  // State alone would not block a second tap that arrives before the next render.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 

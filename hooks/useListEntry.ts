@@ -13,7 +13,7 @@ interface ListEntry<Entry> {
 
 /**
  * Edits `storedEntry`, or `newEntry` when there is none. A new entry joins its list with the first
- * `saveChanges`, so leaving it untouched adds nothing.
+ * `saveChanges`, so an unedited one is not added.
  */
 export function useListEntry<Entry>(
   storedEntry: Entry | undefined,

@@ -25,7 +25,7 @@ function useRoomCount(reference: RoomReference, countRoom: (room: Room) => numbe
   });
 }
 
-/** The user taps while looking at the room, so each tap is confirmed by touch. */
+/** Confirms each tap with haptic feedback, because the user is not looking at the screen. */
 function useHapticDispatch(): (thunk: AppThunk<unknown>) => void {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();

@@ -7,7 +7,7 @@ import { useAppStore } from './useStore';
 
 /**
  * Returns a function to call after each change of a row's count. Typing 35 over 30 saves 3 first,
- * which prunes ticks. The function puts back those that the row had at mount, for units that exist.
+ * which prunes ticks. The function restores those that the row had at mount, for units that exist.
  */
 export function useTickRestore(jobId: string): (rowId: string) => void {
   const store = useAppStore();

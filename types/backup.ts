@@ -44,7 +44,9 @@ export type BackupHeader = z.infer<typeof backupHeaderSchema>;
 
 const jobHeaderSchema = z.extend(commonHeaderSchema, {
   kind: z.literal('job'),
-  /** Without them, the job's quote would count as changed on the phone that imports it. */
+  /**
+   * Without these settings, the job's quote would count as changed on the phone that imports it.
+   */
   settings: printedSettingsSchema,
 });
 

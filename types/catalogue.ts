@@ -1,7 +1,9 @@
 import type { IconName } from './icon';
 import type { ItemCategory, Piece } from './item';
 
-/** One line of the built-in catalogue. Sizes are as loaded: a bed dismantled, a television boxed. */
+/**
+ * One line of the built-in catalogue. Sizes are as loaded: a bed dismantled, a television boxed.
+ */
 export type PieceRow = readonly [
   id: string,
   name: string,

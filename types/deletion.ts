@@ -9,7 +9,7 @@ interface DeletionContext extends RoomReference {
   ticks: Job['ticks'];
 }
 
-/** What Undo needs to put back a deleted item or room. */
+/** What Undo needs to restore a deleted item or room. */
 export type Deletion =
   | (DeletionContext & { kind: 'item'; item: Item })
   | (DeletionContext & { kind: 'room'; room: Room });

@@ -16,7 +16,9 @@ const planPieceSchema = z.object({
 });
 export type PlanPiece = z.infer<typeof planPieceSchema>;
 
-/** Walls are aligned with the axes, and all points lie within `widthCm` × `depthCm` from the origin. */
+/**
+ * Walls are aligned with the axes, and all points lie within `widthCm` × `depthCm` from the origin.
+ */
 export const floorPlanSchema = z.object({
   widthCm: z.number(),
   depthCm: z.number(),

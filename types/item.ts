@@ -50,7 +50,7 @@ export const itemSchema = z.extend(pieceSchema, {
   catalogueId: z.optional(idSchema),
   confidence: z.optional(confidenceSchema),
   scanNote: z.optional(scanNoteSchema),
-  /** True for a doubtful detection until the user confirms, toggles or edits it. */
+  /** True for an uncertain detection until the user confirms, toggles or edits it. */
   needsCheck: z.optional(z.boolean()),
   handling: z.optional(z.array(handlingFlagSchema)),
   note: z.optional(z.string().check(z.maxLength(MAX_LENGTHS.itemNote))),

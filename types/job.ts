@@ -44,7 +44,7 @@ const jobDetailsSchema = z.extend(priceFactorsSchema, {
   originAddress: addressSchema,
   destAddress: addressSchema,
   moveDate: z.nullable(dateSchema),
-  /** An id that matches no rate card stands for the default card. */
+  /** An id that no card has, as its own or in `replacedCardIds`, selects the default card. */
   rateCardId: idSchema,
   validityDays: createIntegerSchema(RANGES.validityDays),
   status: jobStatusSchema,
@@ -58,7 +58,9 @@ export const jobSchema = z.extend(jobDetailsSchema, {
   id: idSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  /** Edit count per app launch. Restore compares two vectors to tell an older copy from a conflict. */
+  /**
+   * Edit count per app launch. Restore compares two vectors to tell an older copy from a conflict.
+   */
   versionVector: z.record(idSchema, z.int()),
   /** In display order. */
   rooms: z.array(roomSchema),

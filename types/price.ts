@@ -64,7 +64,9 @@ export interface PriceInput extends Omit<PriceFactors, 'extraCharges'> {
   rateCard: Rates;
 }
 
-/** `quantity` and `unitPrice` are in the printed units; a discount has its percentage as `quantity`. */
+/**
+ * `quantity` and `unitPrice` are in the printed units; a discount has its percentage as `quantity`.
+ */
 const priceLineSchema = z.object({
   kind: z.enum(['moving', 'distance', 'stairs', 'packing', 'minimum', 'extra', 'discount']),
   label: z.string(),

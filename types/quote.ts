@@ -32,7 +32,9 @@ export const quotedRoomSchema = z.extend(
 );
 export type QuotedRoom = z.infer<typeof quotedRoomSchema>;
 
-/** Everything that a quote prints, apart from its number and dates. Crew notes are never part of it. */
+/**
+ * Everything that a quote prints, apart from its number and dates. Crew notes are never part of it.
+ */
 export const quoteContentSchema = z.object({
   job: z.pick(jobSchema, {
     customerName: true,

@@ -22,7 +22,9 @@ const tablesSchema = z.object({
   entitlement: entitlementSchema,
   /** Kept apart from `settings`, so that losing or replacing the settings repeats no number. */
   lastQuoteNumber: z.int().check(z.gte(0)),
-  /** The highest revision above 1 of each quote number. After a restore, jobs can share a number. */
+  /**
+   * The highest revision above 1 of each quote number. After a restore, jobs can share a number.
+   */
   lastRevisions: z.record(z.string(), z.int()),
 });
 

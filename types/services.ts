@@ -26,7 +26,9 @@ export interface DatePickerProps {
 }
 
 export interface DatePicker {
-  /** An `inline` picker needs a container with Set and Clear. A `dialog` opens when it is mounted. */
+  /**
+   * An `inline` picker needs a container with Set and Clear. A `dialog` opens when it is mounted.
+   */
   presentation: 'inline' | 'dialog';
   Picker: ComponentType<DatePickerProps>;
 }

@@ -7,7 +7,10 @@ function foldText(text: string): string {
   return text.replace(NON_ASCII_PATTERN, (part) => removeAccents(part)).toLowerCase();
 }
 
-/** Returns, in order, the `values` whose text contains every word of `query`, ignoring case and accents. */
+/**
+ * Returns, in order, the `values` whose text contains every word of `query`, ignoring case and
+ * accents.
+ */
 export function filterByWords<Value>(
   values: readonly Value[],
   query: string,

@@ -54,7 +54,9 @@ const UNITS: Record<UnitSystem, Record<Measure, Unit>> = {
 /** A job's volume is priced in tenths of a cubic metre, or in whole cubic feet. */
 export const TOTAL_VOLUME_DECIMAL_COUNTS: Record<UnitSystem, number> = { metric: 1, imperial: 0 };
 
-/** Fewer digits than a double holds, so that binary error from sums and conversions is discarded. */
+/**
+ * Fewer digits than a double holds, so that binary error from sums and conversions is discarded.
+ */
 const SIGNIFICANT_DIGIT_COUNT = 12;
 
 /** Converts a stored `value` to `unitSystem`. A value typed in those units reads back as typed. */

@@ -13,7 +13,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
-  /** Gives all digits one width, so that amounts line up and a changing number stays still. */
+  /** Gives all digits one width, so that amounts line up and a changing number keeps its width. */
   isNumeric?: boolean;
 }
 

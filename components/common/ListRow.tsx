@@ -14,9 +14,9 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Stands in place of the icon tile. */
+  /** Replaces the icon tile. */
   leading?: ReactNode;
-  /** Stands in place of the chevron. It must not be a control when the row has `onPress`. */
+  /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   /** Makes the row one of a set of radio buttons. */

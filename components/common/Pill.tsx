@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 interface PillProps {
   label: string;
   tone?: Tone;
-  /** Stands in place of the dot. */
+  /** Replaces the dot. */
   icon?: IconName;
 }
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACING } from '@/components/theme';
 
-/** Room between the focused field and the keyboard, for the bottom bar and an error line. */
+/** Distance between the focused field and the keyboard, for the bottom bar and an error line. */
 const KEYBOARD_OFFSET = 120;
 
 interface ScreenBodyProps {

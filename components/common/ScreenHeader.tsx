@@ -12,7 +12,7 @@ interface ScreenHeaderProps {
   subtitle?: string;
   onBack?(): void;
   onClose?(): void;
-  /** Stands in place of the back button on the home screen, whose title is larger. */
+  /** Replaces the back button on the home screen, whose title is larger. */
   leading?: ReactNode;
   /** `IconButton`s of the `header` variant. */
   actions?: ReactNode;

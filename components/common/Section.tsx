@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   titleRow: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
-  // A 44-point target reaches into the gaps, so that all section titles have one height.
+  // A 44-point target extends into the gaps, so that all section titles have one height.
   action: { marginVertical: -SPACING.sm },
 });

@@ -13,7 +13,7 @@ interface StateMessageProps {
   illustration?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** The buttons that lead on from this state. */
+  /** The action buttons below the message. */
   children?: ReactNode;
 }
 

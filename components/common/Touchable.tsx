@@ -11,7 +11,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role by default, and the pressed and disabled looks. */
+/** The base of every control: a button role by default, and the pressed and disabled styles. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
   return (
     <Pressable

@@ -28,7 +28,7 @@ interface Edit {
 
 /**
  * Saves each valid draft. An invalid or refused draft restores the value from before the edit at once, so
- * typing 1200 into a field limited to 1000 never leaves 120 behind.
+ * typing 1200 into a field limited to 1000 never stores 120.
  */
 export function useNumberDraft({
   value,

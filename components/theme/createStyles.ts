@@ -5,7 +5,9 @@ import { LIGHT_COLORS, type ThemeColors } from '@/data/palette';
 import { DARK_COLORS } from './colors';
 import { useColors } from './useColors';
 
-/** Builds a style sheet once per colour scheme, and returns the hook that selects the current one. */
+/**
+ * Builds a style sheet once per colour scheme, and returns the hook that selects the current one.
+ */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: ThemeColors) => Styles,
 ): () => Styles {

@@ -11,7 +11,9 @@ type BrowserFakes = Pick<
 
 function skipVibration(): void {}
 
-/** Replaces the device services that fail in a browser. The logo picker and wake lock work there. */
+/**
+ * Replaces the device services that fail in a browser. The logo picker and wake lock work there.
+ */
 export function createBrowserFakes(): BrowserFakes {
   return {
     ...createBrowserFiles(),

@@ -15,7 +15,9 @@ export interface Sample {
   rooms: [type: RoomType, items: SampleItem[]][];
 }
 
-/** Oldest first. The people and addresses are fictional, and the phone numbers are reserved ones. */
+/**
+ * Oldest first. The people and addresses are fictional, and the phone numbers are reserved ones.
+ */
 // prettier-ignore
 export const SAMPLES: Sample[] = [
   {

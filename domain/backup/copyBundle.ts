@@ -4,7 +4,10 @@ import { hashText } from '@/utils/hashText';
 
 import { appendNameSuffix } from './appendNameSuffix';
 
-/** Keeps the creation time, so the copy is listed beside its original, within 80 characters. */
+/**
+ * Includes the creation time, which sorts a copy beside its original. With the hash it fits
+ * `idSchema`.
+ */
 const ID_PREFIX_LENGTH = 60;
 
 /** Returns the same id for the same version of a job, so a repeated restore finds its copy. */

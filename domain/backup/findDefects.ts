@@ -3,7 +3,7 @@ import type { FileHeader, JobBundle } from '@/types/backup';
 import { MAX_DOCUMENT_BYTES } from '@/types/limits';
 import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
 
-/** Room for the version envelope that storage puts around a document. */
+/** Bytes reserved for the version envelope of a stored document. */
 const ENVELOPE_BYTES = 100;
 
 export function hasDuplicateIds(entries: readonly { id: string | number }[]): boolean {
@@ -49,7 +49,9 @@ function hasForeignSignature({ job, signatures }: JobBundle): boolean {
   );
 }
 
-/** Returns what the schema cannot see, as the end of a sentence about the job, or null. */
+/**
+ * Returns a defect that the schema cannot detect, as the end of a sentence about the job, or null.
+ */
 export function findJobDefect(bundle: JobBundle): string | null {
   const { job, snapshots, signatures } = bundle;
   // A restore can lengthen these three fields, and the next backup of that job must still open.
@@ -67,7 +69,7 @@ export function findJobDefect(bundle: JobBundle): string | null {
   return null;
 }
 
-/** Returns a sentence about what the schema cannot see, or null. */
+/** Returns a sentence about a defect that the schema cannot detect, or null. */
 export function findHeaderDefect(header: FileHeader): string | null {
   if (header.rateCards.filter((card) => card.isDefault).length !== 1) {
     return 'It must have exactly one default rate card.';

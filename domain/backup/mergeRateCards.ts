@@ -38,7 +38,7 @@ function matchById(cards: RateCard[], card: RateCard, id = card.id): RateCard {
   const existingCard = findRateCard(cards, id);
   if (!existingCard) {
     const isNameUsed = cards.some((candidate) => candidate.name === card.name);
-    // With `replacedCardIds`, the added card could take over jobs that are on the phone.
+    // With `replacedCardIds`, the added card could reprice jobs that are on the phone.
     const { replacedCardIds: _replacedCardIds, ...fields } = card;
     return {
       ...fields,
@@ -57,7 +57,7 @@ function matchByRates(cards: RateCard[], card: RateCard): RateCard {
 }
 
 /**
- * Replaces the untouched example card. Otherwise it changes no rate on the phone: it adds the cards
+ * Replaces the unmodified example card. Otherwise it changes no rate on the phone: it adds the cards
  * that are new or that price one of `restoredJobs`, and `source` decides only the default.
  */
 export function mergeRateCards(

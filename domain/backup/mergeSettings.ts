@@ -15,7 +15,7 @@ interface SettingsMergeInput {
   hasOwnRates: boolean;
 }
 
-/** An untouched list gives way to the other. Otherwise the result is the union by id. */
+/** When one list equals `defaultList`, returns the other. Otherwise returns the union by id. */
 function mergeList<Entry extends { id: string }>(
   phoneList: Entry[],
   fileList: Entry[],

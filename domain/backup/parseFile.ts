@@ -19,7 +19,7 @@ export type ParseResult = { file: BackupFile } | { problem: RestoreProblem };
 
 const envelopeSchema = z.looseObject({ format: z.literal(FILE_FORMAT) });
 
-/** Enough to reach the `format` field, also after an editor has sorted the keys. */
+/** Long enough to include the `format` field, also after an editor has sorted the keys. */
 const PREFIX_LENGTH = 1000;
 
 function hasFormatField(text: string): boolean {

@@ -15,7 +15,9 @@ export function serializeBundle({ job, snapshots, signatures }: JobBundle): stri
   return serializeAscii({ job, snapshots, signatures });
 }
 
-/** Returns the text of a file in chunks, one job per line. `jobTexts` come from `serializeBundle`. */
+/**
+ * Returns the text of a file in chunks, one job per line. `jobTexts` come from `serializeBundle`.
+ */
 export function serializeFile(header: FileHeader, jobTexts: readonly string[]): string[] {
   const openHeader = serializeAscii(header).slice(0, -1);
   const lines = jobTexts.map((text, index) => `${index === 0 ? '' : ','}\n${text}`);

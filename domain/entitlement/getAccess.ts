@@ -3,7 +3,9 @@ import type { RateCard } from '@/types/price';
 
 export const FREE_JOB_LIMIT = 2;
 
-/** A renewal cannot be confirmed offline, so a cached subscription is trusted this long past expiry. */
+/**
+ * A renewal cannot be confirmed offline, so a cached subscription is trusted this long past expiry.
+ */
 const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
 export interface Access {

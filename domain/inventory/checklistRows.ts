@@ -36,7 +36,10 @@ export function countLoadedUnits(rows: readonly ChecklistRow[], ticks: Job['tick
   return loadedCount;
 }
 
-/** Returns the ticks of the units that exist. Unaffected rows, and an unaffected record, keep their identity. */
+/**
+ * Returns the ticks of the units that exist. Unaffected rows, and an unaffected record, keep their
+ * identity.
+ */
 export function pruneTicks({ rooms, ticks }: Pick<Job, 'rooms' | 'ticks'>): Job['ticks'] {
   const tickedRows = Object.entries(ticks);
   if (tickedRows.length === 0) return ticks;

@@ -9,7 +9,7 @@ const SMALL_OR_LARGE_SHARE = 0.25;
 
 /**
  * Returns the typical box counts of `roomType`. They grow with the square root of `floorAreaM2`,
- * because belongings line the walls. A null `floorAreaM2` stands for a room of typical size.
+ * because belongings line the walls. A null `floorAreaM2` means a room of typical size.
  */
 export function estimateBoxes(roomType: RoomType, floorAreaM2: number | null): BoxCounts {
   const { typicalBoxCount, typicalAreaM2 } = ROOM_TYPES[roomType];

@@ -10,7 +10,9 @@ const emailSchema = z.email({ pattern: z.regexes.unicodeEmail });
 const FIRST_NUMBER_PATTERN = /\+?(?:(?:\d\s*){2,6}\/\s*)?\d[\d\s().\u2010-\u2015-]*/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
-/** Returns the first number in `phone` as digits with an optional plus, or null when it has none. */
+/**
+ * Returns the first number in `phone` as digits with an optional plus, or null when it has none.
+ */
 export function parsePhoneNumber(phone: string): string | null {
   // The trunk prefix in "+44 (0)20" is not dialled.
   const text = convertDigitsToAscii(phone).replace(/(\+\d+\s*)\(0\)/, '$1');

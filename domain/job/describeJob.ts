@@ -19,7 +19,7 @@ export function describeRoute(job: Pick<JobSummary, 'originAddress' | 'destAddre
   return destination ? `To ${destination}` : 'No address yet';
 }
 
-/** Returns the text that the search on Jobs looks in. */
+/** Returns the text that a search on Jobs is matched against. */
 export function getSearchText({
   customerName,
   originAddress,

@@ -66,7 +66,9 @@ function buildRateLines(input: PriceInput): PriceLine[] {
     .filter(({ kind, amount }) => amount > 0 || kind === 'moving' || kind === 'packing');
 }
 
-/** Omits a charge that has neither a label nor a price, which the user added and did not fill in. */
+/**
+ * Omits a charge that has neither a label nor a price, which the user added and did not fill in.
+ */
 function buildExtraLines({ extraCharges, currency }: PriceInput): PriceLine[] {
   const enteredCharges = extraCharges.filter(
     ({ label, unitPrice }) => label.trim() !== '' || unitPrice > 0,

@@ -6,7 +6,7 @@ import { getUnitSymbol, TOTAL_VOLUME_DECIMAL_COUNTS } from '@/utils/units';
 import { sumAmounts } from './calculatePrice';
 
 /**
- * Returns the calculation behind `line`, one of `lines`, such as "20.0 m³ × €30.00". `formatter`
+ * Returns the calculation of `line`, one of `lines`, such as "20.0 m³ × €30.00". `formatter`
  * must have the unit system and currency that `line` was priced in.
  */
 export function describePriceLine(

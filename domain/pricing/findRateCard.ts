@@ -1,6 +1,6 @@
 import type { RateCard } from '@/types/price';
 
-/** Returns the card with `rateCardId`, or the card that took over its jobs when it was deleted. */
+/** Returns the card with `rateCardId`, or the card whose `replacedCardIds` includes it. */
 export function findRateCard(rateCards: RateCard[], rateCardId: string): RateCard | undefined {
   return (
     rateCards.find((card) => card.id === rateCardId) ??

@@ -16,7 +16,9 @@ import type { Settings } from '@/types/settings';
 
 interface QuoteSources {
   job: Job;
-  /** The job's rooms from `buildQuotedRoom`. They are passed in so that a caller can memoize them. */
+  /**
+   * The job's rooms from `buildQuotedRoom`. They are passed in so that a caller can memoize them.
+   */
   rooms: QuotedRoom[];
   settings: Settings;
   boxSizes: BoxSizes;

@@ -3,9 +3,9 @@ import type { SignatureDrawing } from '@/types/quote';
 type StrokePoint = [x: number, y: number];
 export type Stroke = StrokePoint[];
 
-/** Ink within a smaller square is an accidental touch, not a signature. */
+/** A drawing that fits a smaller square is an accidental touch, not a signature. */
 const MIN_SIGNATURE_SIZE = 20;
-/** Keeps the width of the ink inside the drawing's bounds. */
+/** Keeps the stroke width inside the drawing's bounds. */
 const PADDING = 4;
 
 /** Returns SVG path data. The first point is repeated, so that a single touch draws a dot. */
@@ -23,7 +23,10 @@ function measureAxis(strokes: Stroke[], axisIndex: 0 | 1): { start: number; size
   return { start: min, size: max - min };
 }
 
-/** Returns `strokes` cropped to their ink, or null when they are too small to be a signature. */
+/**
+ * Returns `strokes` cropped to their bounding box, or null when they are too small to be a
+ * signature.
+ */
 export function createSignatureDrawing(strokes: Stroke[]): SignatureDrawing | null {
   const horizontal = measureAxis(strokes, 0);
   const vertical = measureAxis(strokes, 1);

@@ -23,7 +23,7 @@ function hasCharge({ extraCharges }: Job, charge: SavedCharge): boolean {
   return extraCharges.some(({ label }) => label.toLowerCase().includes(charge.label.toLowerCase()));
 }
 
-/** Returns the saved charges that `job` calls for and lacks. A deleted saved charge is never missing. */
+/** Returns the saved charges that apply to `job` and that it lacks, apart from deleted ones. */
 export function findMissingCharges(job: Job, savedCharges: SavedCharge[]): MissingCharge[] {
   const checks: [MissingCharge['cause'], boolean][] = [
     ['piano', job.rooms.some((room) => room.items.some(isMovedPiano))],

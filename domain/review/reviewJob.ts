@@ -9,7 +9,7 @@ import { findMissingCharges, type MissingCharge } from './findMissingCharges';
 type RoomFindingKind = 'noItems' | 'noBoxes' | 'uncheckedItems' | 'partialScan';
 type JobFindingKind = 'noOuterRooms' | 'noDistance' | 'exampleRates' | 'noCompanyName';
 
-/** Something that looks incomplete before a quote. `id` is what a dismissal stores. */
+/** A probable omission in a job that is about to be quoted. `id` is what a dismissal stores. */
 export type Finding =
   | { id: string; kind: RoomFindingKind; room: Room }
   | ({ id: string; kind: 'missingCharge' } & MissingCharge)
@@ -29,7 +29,10 @@ function reviewRoom(room: Room): Finding[] {
     .map(([kind]) => ({ id: `${kind}-${room.id}`, kind, room }));
 }
 
-/** Returns the findings that the user has not dismissed. A job with no rooms, or a finished one, has none. */
+/**
+ * Returns the findings that the user has not dismissed. A job with no rooms, or a finished one, has
+ * none.
+ */
 export function reviewJob(job: Job, rateCard: RateCard, settings: Settings): Finding[] {
   if (job.rooms.length === 0 || job.status === 'done') return [];
 

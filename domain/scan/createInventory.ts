@@ -19,7 +19,7 @@ interface Group {
   boxes: ScanBox[];
 }
 
-/** One inventory row, with the objects that it stands for. */
+/** One inventory row, with the detected objects that it groups. */
 export interface InventoryRow {
   item: Item;
   boxes: ScanBox[];
@@ -55,7 +55,7 @@ function calculateMeanSizeCm(boxes: ScanBox[], getSize: (box: ScanBox) => number
   return Math.min(Math.max(Math.round(meanM * 100), min), max);
 }
 
-/** Confidence rates the category, so one confident detection confirms its look-alikes. */
+/** Confidence rates the category, so one confident detection applies to its whole group. */
 function getHighestConfidence(boxes: ScanBox[]): Confidence {
   if (boxes.some((box) => box.confidence === 'high')) return 'high';
   return boxes.some((box) => box.confidence === 'medium') ? 'medium' : 'low';

@@ -10,7 +10,9 @@ const KITCHEN_CATEGORIES = ['sink', 'stove', 'oven', 'dishwasher', 'refrigerator
 const RAISED_ELEVATION_M = 0.5;
 const CONTACT_TOLERANCE_M = 0.15;
 
-/** Worktops are 0.9 m high and 0.6 m deep, and breakfast bars 1.1 m high. Sideboards are shallower. */
+/**
+ * Worktops are 0.9 m high and 0.6 m deep, and breakfast bars 1.1 m high. Sideboards are shallower.
+ */
 const WORKTOP_HEIGHT_M = { min: 0.82, max: 1.15 };
 const MIN_UNIT_DEPTH_M = 0.52;
 const MIN_TALL_UNIT_HEIGHT_M = 1.9;

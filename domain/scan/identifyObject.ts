@@ -5,7 +5,7 @@ import { getLongSideM, getShortSideM, isCentredOn, isNear } from './boxes';
 import { isHob, isRaised, isSetInto, isShelf } from './getScanNote';
 import type { ScanBox } from './parseCapturedRoom';
 
-// Sizes are in metres. They select a name only, and never change a volume or a switch.
+// Sizes are in metres. They select only a name, and never change a volume or `included`.
 
 function hasNeighbour(box: ScanBox, objects: ScanBox[], category: string, gapM: number): boolean {
   return objects.some((other) => other.category === category && isNear(box, other, gapM));

@@ -32,7 +32,7 @@ export function calculateFloorArea(room: ScannedRoom): number | null {
   return roundMeasurement(areaM2, RANGES.floorAreaM2);
 }
 
-/** Returns the median wall height, which a sloped ceiling or one stray wall does not distort. */
+/** Returns the median wall height, which a sloped ceiling or one outlier does not distort. */
 export function calculateCeilingHeight({ walls }: ScannedRoom): number | null {
   const heights = walls.map((wall) => wall.heightM).sort((first, second) => first - second);
   const lowerMedian = heights[Math.ceil(heights.length / 2) - 1] ?? 0;

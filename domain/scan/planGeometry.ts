@@ -122,7 +122,9 @@ export function createPlanGeometry(plan: FloorPlan, aspectRatio: number): PlanGe
   };
 }
 
-/** Returns true when a square of side `iconSize` fits on a piece, clear of the pieces drawn over it. */
+/**
+ * Returns true when a square of side `iconSize` fits on a piece, clear of the pieces drawn over it.
+ */
 export function canFitIcon(
   pieces: PieceGeometry[],
   piece: PieceGeometry,

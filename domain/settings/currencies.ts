@@ -10,7 +10,9 @@ export function getCurrency(code: string): Currency {
   );
 }
 
-/** Returns the currencies that match every word of `query`. The current and common ones lead ties. */
+/**
+ * Returns the currencies that match every word of `query`. The current and common ones lead ties.
+ */
 export function searchCurrencies(query: string, currentCode: string): Currency[] {
   const leadingCodes = [...new Set([currentCode, ...COMMON_CURRENCY_CODES])];
   const currencies = [

@@ -5,7 +5,9 @@ import { SCHEMA_VERSION } from '@/types/primitives';
 import type { ReadResult } from '@/types/repository';
 import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
 
-/** iOS moves a shorter value from its file to the manifest in two steps, and a kill between them loses it. */
+/**
+ * iOS moves a shorter value from its file to the manifest non-atomically, so a crash can lose it.
+ */
 const MIN_DOCUMENT_LENGTH = 1025;
 
 const envelopeSchema = z.object({ schemaVersion: z.int(), data: z.optional(z.unknown()) });
@@ -28,7 +30,7 @@ function parseEnvelope(text: string): z.infer<typeof envelopeSchema> | null {
   }
 }
 
-/** A null `text` stands for an absent key. */
+/** A null `text` means that the key is absent. */
 export function decodeDocument<Value>(
   text: string | null,
   schema: z.ZodMiniType<Value>,

@@ -37,7 +37,7 @@ export function createPersistenceListener(context: ThunkContext): Middleware<obj
   return (store) => (next) => (action) => {
     const previousState = store.getState();
     const result = next(action);
-    // Read after `next`: a subscriber may have dispatched, and the newest value must win.
+    // Read after `next`: a subscriber may have dispatched, and the newest value must be written.
     const state = store.getState();
 
     if (setJob.match(action)) saveJob(action.payload.id, state, previousState);

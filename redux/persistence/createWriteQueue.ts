@@ -9,7 +9,9 @@ export interface WriteQueue {
   flush(): Promise<boolean>;
 }
 
-/** Runs one write at a time per key. A failed write stays pending until it succeeds or is replaced. */
+/**
+ * Runs one write at a time per key. A failed write stays pending until it succeeds or is replaced.
+ */
 export function createWriteQueue(onStatusChange: (status: SaveStatus) => void): WriteQueue {
   const pendingWrites = new Map<string, Write>();
   const runningWrites = new Map<string, Promise<void>>();

@@ -53,7 +53,9 @@ export function selectJobSummary(state: RootState, jobId: string): JobSummary | 
   return entry?.status === 'ready' ? entry.summary : undefined;
 }
 
-/** Newest first. Each edit invalidates it, at a cost of O(job count), so only Jobs may select it. */
+/**
+ * Newest first. Each edit invalidates it, at a cost of O(job count), so only Jobs may select it.
+ */
 export const selectJobListEntries = createSelector([(state: RootState) => state.jobs], (jobs) =>
   jobs.ids.flatMap((jobId) => getEntry(jobs, jobId) ?? []),
 );

@@ -19,7 +19,7 @@ interface JobRead<Value> {
 interface JobsState {
   /** Every stored job, newest first. */
   ids: string[];
-  /** One per id. An edit leaves them untouched: the entry of an open job is derived from its document. */
+  /** One per id. An edit does not update them: an open job's entry is derived from its document. */
   entries: Record<string, JobListEntry>;
   /** The open jobs. A blank job has a document and no entry. */
   documents: Record<string, Job>;

@@ -9,7 +9,7 @@ export type UnreadableTables = Partial<Record<TableName, UnreadableReason>>;
 interface StorageState {
   startupStatus: StartupStatus | 'idle';
   saveStatus: SaveStatus;
-  /** Tables whose stored document must not be overwritten. Defaults stand in for them. */
+  /** Tables whose stored document must not be overwritten. The state holds their defaults. */
   unreadableTables: UnreadableTables;
 }
 

@@ -107,7 +107,7 @@ function restoreJobs(
 
 /**
  * Stores the counter and the tables, then each job. Resolves to null on success. After a problem or
- * a kill, planning and applying the same file restores the rest.
+ * a crash, planning and applying the same file restores the rest.
  */
 export function applyRestore(
   plan: RestorePlan,

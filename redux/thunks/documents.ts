@@ -46,7 +46,7 @@ function printDocument(request: PdfRequest): AppThunk<Promise<PdfViewerProps>> {
 }
 
 /**
- * Renders a revision from its snapshot. Rejects when the snapshot is unreadable, when a kill could
+ * Renders a revision from its snapshot. Rejects when the snapshot is unreadable, when a crash could
  * still lose the revision or its signing, or when printing fails.
  */
 export function renderQuotePdf(reference: QuoteReference): AppThunk<Promise<PdfViewerProps>> {

@@ -18,7 +18,7 @@ export function addItem(
   };
 }
 
-/** Applies `changes`. Any edit also confirms a doubtful detection. */
+/** Applies `changes`. Any edit also confirms an uncertain detection. */
 export function updateItem(
   reference: ItemReference,
   changes: Partial<Omit<Item, 'id'>>,
@@ -38,7 +38,7 @@ export function toggleItem(reference: ItemReference): AppThunk {
   };
 }
 
-/** Marks a doubtful detection as checked, and changes nothing else. */
+/** Marks an uncertain detection as checked, and changes nothing else. */
 export function confirmItem(reference: ItemReference): AppThunk<boolean> {
   return updateItem(reference, {});
 }

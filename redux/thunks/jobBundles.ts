@@ -11,7 +11,7 @@ async function readUnlessLoaded<Value>(
   return loadedValue ? { status: 'found', value: loadedValue } : read();
 }
 
-/** Reads a job with its children. A document in memory wins: it may hold unsaved changes. */
+/** Reads a job with its children. A document in memory has priority: it may be unsaved. */
 export function readJobBundle(jobId: string): AppThunk<Promise<ReadResult<StoredBundle>>> {
   return async (_dispatch, getState, { repository }) => {
     const state = getState();

@@ -56,7 +56,7 @@ export function deleteJob(jobId: string): AppThunk {
   };
 }
 
-/** A blank job takes no free slot, so it must not stay open for an Undo to fill it again. */
+/** A blank job is exempt from the job limit, so Undo must not be able to refill an open one. */
 export function discardBlankJobs(): AppThunk {
   return (dispatch, getState) => {
     const blankJobs = Object.values(getState().jobs.documents).filter(isBlankJob);

@@ -22,7 +22,9 @@ function markPieceRecent(pieceId: string): AppThunk {
   };
 }
 
-/** Adds one unit of `piece`: to its row if that has the catalogue name and size, or as a new row. */
+/**
+ * Adds one unit of `piece`: to its row if that has the catalogue name and size, or as a new row.
+ */
 export function addPiece(reference: RoomReference, piece: Piece): AppThunk<boolean> {
   return (dispatch, getState) => {
     const rows = getPieceRows(selectRoom(getState(), reference)?.items ?? [], piece.id);
@@ -36,7 +38,9 @@ export function addPiece(reference: RoomReference, piece: Piece): AppThunk<boole
   };
 }
 
-/** Removes one unit of `piece`. The last unit of a row that the user edited is deleted with Undo. */
+/**
+ * Removes one unit of `piece`. The last unit of a row that the user edited is deleted with Undo.
+ */
 export function removePiece(reference: RoomReference, piece: Piece): AppThunk {
   return (dispatch, getState) => {
     const items = selectRoom(getState(), reference)?.items ?? [];
@@ -51,7 +55,9 @@ export function removePiece(reference: RoomReference, piece: Piece): AppThunk {
   };
 }
 
-/** Keeps `fields` as an own catalogue entry. Returns its id, or null when the catalogue is full. */
+/**
+ * Saves `fields` as a custom catalogue entry. Returns its id, or null when the catalogue is full.
+ */
 export function saveCustomPiece(fields: Omit<Piece, 'id'>): AppThunk<string | null> {
   return (dispatch, getState, { createId }) => {
     const { customPieces } = selectSettings(getState());
@@ -71,7 +77,7 @@ export function saveCustomPiece(fields: Omit<Piece, 'id'>): AppThunk<string | nu
   };
 }
 
-/** Removes an own catalogue entry. Rows that were added from it stay in their rooms. */
+/** Removes a custom catalogue entry. Rows that were added from it stay in their rooms. */
 export function deleteCustomPiece(pieceId: string): AppThunk {
   return (dispatch, getState) => {
     const { customPieces, recentPieceIds } = selectSettings(getState());

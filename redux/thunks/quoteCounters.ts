@@ -23,7 +23,7 @@ function reserveValue<Value>(
   raiseCounter: UnknownAction,
 ): AppThunk<Promise<Value | null>> {
   return async (dispatch, getState) => {
-    // A quote made from the defaults that stand in for a table would be wrong.
+    // A quote made from the defaults of an unreadable table would be wrong.
     if (!selectAreTablesReadable(getState())) {
       return dispatch(refuseQuote('Your settings could not be read. Reset them before you quote.'));
     }

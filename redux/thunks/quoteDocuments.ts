@@ -67,7 +67,7 @@ export function storeSignature(signature: Signature): AppThunk<Promise<boolean>>
 }
 
 /**
- * Resolves to true when a kill can no longer lose the revision or its signing. Reading the job back
+ * Resolves to true when a crash can no longer lose the revision or its signing. Reading the job back
  * would not show that: iOS returns a value from its cache even when the write failed.
  */
 export function confirmQuoteStored(reference: QuoteReference): AppThunk<Promise<boolean>> {

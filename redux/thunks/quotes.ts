@@ -32,7 +32,9 @@ function markQuoted(job: Job): void {
   if (job.status === 'draft') job.status = 'quoted';
 }
 
-/** Writes the counter, the snapshot, then the job, so a kill can only skip a number or revision. */
+/**
+ * Writes the counter, the snapshot, then the job, so a crash can only skip a number or revision.
+ */
 function addRevision(job: Job): AppThunk<Promise<IssueResult>> {
   return async (dispatch, getState, { clock, createId, locale }) => {
     const content = selectQuoteContent(getState(), job.id);
@@ -90,7 +92,9 @@ export function issueQuote(jobId: string): AppThunk<Promise<IssueResult>> {
   };
 }
 
-/** Resolves to true once the revision is stored as signed. An existing signature is never replaced. */
+/**
+ * Resolves to true once the revision is stored as signed. An existing signature is never replaced.
+ */
 export function signQuote(
   { jobId, quoteId }: QuoteReference,
   drawing: SignatureDrawing,

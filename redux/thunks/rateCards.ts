@@ -47,7 +47,9 @@ function addCopy(source: RateCard, baseName: string): AppThunk<string | null> {
   };
 }
 
-/** Adds a card with the rates of the default. Returns its id, or null without Pro or at the limit. */
+/**
+ * Adds a card with the rates of the default. Returns its id, or null without Pro or at the limit.
+ */
 export function addRateCard(): AppThunk<string | null> {
   return (dispatch, getState) =>
     dispatch(addCopy(selectDefaultRateCard(getState()), 'New rate card'));

@@ -12,7 +12,9 @@ import { deleteWithUndo } from './undoDeletion';
 
 type RoomChanges = Partial<Omit<Room, 'id'>>;
 
-/** Applies `edit` to a draft of the room. Returns false when it is missing or the edit is refused. */
+/**
+ * Applies `edit` to a draft of the room. Returns false when it is missing or the edit is refused.
+ */
 export function editRoom(
   reference: RoomReference,
   edit: (draft: Room, rooms: Room[]) => void,

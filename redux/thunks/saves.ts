@@ -3,7 +3,9 @@ import type { AppThunk } from '@/redux/types';
 
 export const SAVE_FAILURE_MESSAGE = 'Could not save, try again';
 
-/** Retries the failed writes and waits for all pending ones. Resolves to true when all are stored. */
+/**
+ * Retries the failed writes and waits for all pending ones. Resolves to true when all are stored.
+ */
 export function retrySaves(): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { writeQueue }) => writeQueue.flush();
 }
@@ -14,7 +16,9 @@ export function reportSaveFailure(): AppThunk {
   };
 }
 
-/** Runs a write that the queue does not retry. Resolves to false, with an error toast, on failure. */
+/**
+ * Runs a write that the queue does not retry. Resolves to false, with an error toast, on failure.
+ */
 export function attemptWrite(write: () => Promise<unknown>): AppThunk<Promise<boolean>> {
   return async (dispatch) => {
     try {

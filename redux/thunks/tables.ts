@@ -10,7 +10,7 @@ import { TABLE_NAMES, type Tables } from '@/types/repository';
 
 import { attemptWrite, retrySaves } from './saves';
 
-/** Rejects when the storage fails a read. Defaults stand in for a missing or unreadable table. */
+/** Rejects when the storage fails a read. A missing or unreadable table gets its defaults. */
 export function loadTables(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repository, locale, roomScanner, writeQueue }) => {
     const reads = await Promise.all(
@@ -42,7 +42,7 @@ export function loadTables(): AppThunk<Promise<void>> {
   };
 }
 
-/** The jobs are the last source of the counter when both of its tables are unreadable. */
+/** The jobs are the only source of the counter when both of its tables are unreadable. */
 function findHighestQuoteNumber(state: RootState): number {
   const issuedNumbers = selectJobIds(state).map(
     (jobId) => selectJobSummary(state, jobId)?.latestQuote?.number ?? 0,
@@ -52,7 +52,7 @@ function findHighestQuoteNumber(state: RootState): number {
 }
 
 /**
- * Archives the text of each unreadable table, then stores the value in use in its place. Dispatch
+ * Archives the text of each unreadable table, then overwrites it with the value in use. Dispatch
  * it only after the user has confirmed. Resolves to true when all of them are stored.
  */
 export function replaceUnreadableTables(): AppThunk<Promise<boolean>> {

@@ -45,7 +45,7 @@ function restoreDeletion(job: Job, deletion: Deletion): void {
   Object.assign(job.ticks, deletion.ticks);
 }
 
-/** Puts a deleted item or room back at its index, with its ticks, and dismisses the toast. */
+/** Restores a deleted item or room at its index, with its ticks, and dismisses the toast. */
 export function undoDeletion(deletion: Deletion): AppThunk {
   return (dispatch, getState) => {
     const parent =

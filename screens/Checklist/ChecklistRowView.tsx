@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   nameTarget: { flex: 1, minHeight: TICK_BOX_SIZE },
-  // The fixed width fits both labels at the largest text size, so the name never wraps anew.
+  // The fixed width fits both labels at the largest text size, so the name keeps its line breaks.
   allTarget: {
     width: 88,
     minHeight: TICK_BOX_SIZE,

@@ -13,7 +13,7 @@ interface HideLoadedBarProps {
   onPress(): void;
 }
 
-/** Present even with nothing to hide, so that it never appears under a thumb. */
+/** Rendered even with no row to hide, so that it never appears where the user is about to tap. */
 export function HideLoadedBar({ jobId, hiddenRowCount, onPress }: HideLoadedBarProps): ReactNode {
   const job = useAppSelector((state) => selectJob(state, jobId));
   const rowCount = job ? listLoadedRowIds(job).length - hiddenRowCount : 0;

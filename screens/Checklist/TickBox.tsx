@@ -13,7 +13,7 @@ interface TickBoxProps {
   unitNumber?: number;
 }
 
-/** The look of one unit. Its parent is the control. */
+/** Draws the state of one unit. Its parent is the control. */
 export function TickBox({ isTicked, unitNumber }: TickBoxProps): ReactNode {
   const styles = useStyles();
 

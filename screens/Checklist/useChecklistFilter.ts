@@ -10,7 +10,9 @@ export interface ChecklistFilter {
   /** Null for "All". */
   hiddenRowIds: ReadonlySet<string> | null;
   setQuery(query: string | null): void;
-  /** Hides the rows loaded so far. A row loaded later stays, so the next tap hits the intended row. */
+  /**
+   * Hides the rows loaded so far. A row loaded later stays, so the next tap hits the intended row.
+   */
   hideLoadedRows(): void;
   showLoadedRows(): void;
   clearFilter(): void;

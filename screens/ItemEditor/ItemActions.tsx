@@ -22,7 +22,7 @@ interface ItemActionsProps {
 
 export function ItemActions({ reference, item, index, itemCount }: ItemActionsProps): ReactNode {
   const dispatch = useAppDispatch();
-  const isKept = useAppSelector((state) =>
+  const isSaved = useAppSelector((state) =>
     selectSettings(state).customPieces.some((piece) => hasSameNameAndSize(piece, item)),
   );
   const isBuiltIn = CATALOGUE.some((piece) => hasSameNameAndSize(piece, item));
@@ -31,11 +31,11 @@ export function ItemActions({ reference, item, index, itemCount }: ItemActionsPr
     <RowGroup>
       {!isBuiltIn && (
         <ListRow
-          icon={isKept ? 'star' : 'star-outline'}
-          title={isKept ? 'Kept in my catalogue' : 'Keep in my catalogue'}
+          icon={isSaved ? 'star' : 'star-outline'}
+          title={isSaved ? 'Kept in my catalogue' : 'Keep in my catalogue'}
           subtitle="Add it to any job from My items"
           trailing={null}
-          onPress={isKept ? undefined : () => dispatch(saveCustomPiece(item))}
+          onPress={isSaved ? undefined : () => dispatch(saveCustomPiece(item))}
         />
       )}
       {itemCount > 1 && (

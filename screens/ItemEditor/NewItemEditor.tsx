@@ -33,7 +33,7 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
   const navigation = useNavigation();
   const roomName = useAppSelector((state) => selectRoom(state, reference)?.name);
   const [draft, setDraft] = useState(createItemDraft(initialName));
-  const [shouldKeep, setShouldKeep] = useState(false);
+  const [shouldSavePiece, setShouldSavePiece] = useState(false);
   const [status, setStatus] = useState<'editing' | 'incomplete' | 'added'>('editing');
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
@@ -56,7 +56,7 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
       dispatch(showErrorToast('Enter a name and a size.'));
       return;
     }
-    const catalogueId = shouldKeep ? dispatch(saveCustomPiece(draft)) : undefined;
+    const catalogueId = shouldSavePiece ? dispatch(saveCustomPiece(draft)) : undefined;
     if (catalogueId === null || dispatch(addItem(reference, { ...draft, catalogueId })) === null)
       return;
     dispatch(showToast({ message: `${draft.name} added`, tone: 'success' }));
@@ -76,8 +76,8 @@ export function NewItemEditor({ reference, initialName }: NewItemEditorProps): R
           <SwitchRow
             label="Keep in my catalogue"
             hint="Add it to any job from My items"
-            value={shouldKeep}
-            onChange={setShouldKeep}
+            value={shouldSavePiece}
+            onChange={setShouldSavePiece}
           />
         </ItemForm>
       </ScreenBody>

@@ -22,7 +22,7 @@ interface ReviewCardProps {
   onAddRoom(roomType: RoomType): void;
 }
 
-/** Shows what looks incomplete, one finding at a time. */
+/** Shows the findings of `reviewJob`, one at a time. */
 export function ReviewCard({ job, onAddRoom }: ReviewCardProps): ReactNode {
   const { id: jobId } = job;
   const navigation = useNavigation<Navigation>();

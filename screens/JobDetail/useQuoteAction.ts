@@ -12,9 +12,11 @@ import type { Navigation } from '@/types/navigation';
 interface QuoteAction {
   status: QuoteStatus;
   isIssuing: boolean;
-  /** Issues or updates the quote and opens it. It asks first when the customer has agreed to one. */
+  /**
+   * Issues or updates the quote and opens it. It asks first when the customer has agreed to one.
+   */
   requestQuote(): void;
-  /** The open question, or null. */
+  /** The props of the open confirmation dialog, or null. */
   confirmation: { message: string; onConfirm(): void; onCancel(): void } | null;
 }
 

@@ -16,7 +16,7 @@ import type { JobSummary } from '@/types/job';
 interface JobCardProps {
   summary: JobSummary;
   volumeM3: number;
-  /** At the current rates. The total of an issued quote takes its place. */
+  /** At the current rates. Shown only while the job has no issued quote. */
   currentTotal: number;
   isQuoteExpired: boolean;
   onPress(): void;

@@ -35,7 +35,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
     }, [dispatch]),
   );
 
-  const createJob = useFocusedAction(() => {
+  const startNewJob = useFocusedAction(() => {
     const result = dispatch(startJob());
     if (result.status === 'limitReached') navigation.navigate('Upgrade', { reason: 'jobLimit' });
     if (result.status === 'added') {
@@ -44,7 +44,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
     }
   });
 
-  const openJob = useCallback(
+  const showJob = useCallback(
     (jobId: string) => navigation.navigate('JobDetail', { jobId }),
     [navigation],
   );
@@ -70,19 +70,19 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
       </ScreenHeader>
       {hasJobs ? (
         <>
-          <JobList query={query} onOpen={openJob} />
+          <JobList query={query} onOpen={showJob} />
           <View style={[styles.floatingArea, { bottom: insets.bottom + SPACING.lg }]}>
             <Button
               variant="accent"
               icon="plus"
               label="New job"
-              onPress={createJob}
+              onPress={startNewJob}
               style={styles.floatingButton}
             />
           </View>
         </>
       ) : (
-        <NoJobs onNewJob={createJob} onRestore={() => navigation.navigate('Restore')} />
+        <NoJobs onNewJob={startNewJob} onRestore={() => navigation.navigate('Restore')} />
       )}
     </Screen>
   );

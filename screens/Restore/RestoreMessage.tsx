@@ -10,7 +10,7 @@ interface RestoreMessageProps extends ComponentProps<typeof StateMessage> {
   onPress(): void;
 }
 
-/** A step that has one message and one way on. */
+/** A step with one message and one button. */
 export function RestoreMessage({
   buttonLabel,
   onPress,

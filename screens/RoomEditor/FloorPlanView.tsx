@@ -60,7 +60,7 @@ export function FloorPlanView({
           selectedItemId={selectedItemId}
         />
       </View>
-      {/* These catch a tap beside a small piece. `hitSlop` would take taps from its neighbours. */}
+      {/* Minimum-size targets for small pieces. `hitSlop` would overlap the pieces beside them. */}
       {pieces.map(({ item, centre }, index) => (
         <Pressable
           key={index}

@@ -21,7 +21,7 @@ import { ItemSummary } from './ItemSummary';
 import { ItemSwitch } from './ItemSwitch';
 import { ItemTags } from './ItemTags';
 
-/** Long enough for a scroll that starts on the handle to take over first. */
+/** Long enough for a scroll that starts on the handle to activate first. */
 const HANDLE_DELAY_MS = 120;
 
 const HANDLE_WIDTH = 72;

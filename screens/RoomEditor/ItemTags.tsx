@@ -56,7 +56,7 @@ export function ItemTags({ reference, item, style }: ItemTagsProps): ReactNode {
 
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  // The target reaches into the row's padding, so that its line stays as high as a pill.
+  // The target extends into the row's padding, so that its line stays as high as a pill.
   confirm: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

@@ -23,7 +23,7 @@ interface RoomOverviewProps {
   onSelect(itemId: string): void;
 }
 
-/** Everything above the item rows. */
+/** The list header: scan notices, the floor plan and the item count. */
 export function RoomOverview({
   reference,
   isNewScan,

@@ -22,7 +22,9 @@ interface PurchaseBarProps {
   onClose(): void;
 }
 
-/** Repeats the price beside the button, because a small phone shows the plans below the fold. */
+/**
+ * Repeats the price beside the button, because a small phone shows the plans only after scrolling.
+ */
 export function PurchaseBar({
   offer,
   message,

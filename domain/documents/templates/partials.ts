@@ -1,4 +1,6 @@
-/** Users' text is wrapped in `bdi`, so that right-to-left text cannot reorder the text around it. */
+/**
+ * Users' text is wrapped in `bdi`, so that right-to-left text cannot reorder the text around it.
+ */
 const header = `
 <header>
   {{#logoBase64}}<img class="logo" alt="Logo" src="data:image/png;base64,{{.}}">{{/logoBase64}}
