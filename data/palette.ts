@@ -29,7 +29,7 @@ export const LIGHT_COLORS = {
   warning: '#A84D08',
   warningFill: '#FFF3E2',
   info: '#1D4ED8',
-  infoFill: '#DBEAFE',
+  infoFill: '#E0EDFE',
   danger: '#B91C1C',
   onDanger: '#FFFFFF',
   dangerFill: '#FEF2F2',
