@@ -10,7 +10,7 @@ import {
   toStoredData,
 } from '../builders/backups';
 import { MemoryRepository } from '../fakes/MemoryRepository';
-import { flushUpdates, press, pressButtonTwice, renderApp } from '../support/renderApp';
+import { press, pressButtonTwice, renderApp } from '../support/renderApp';
 import type { StoredData } from '../support/seedRepository';
 
 const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
@@ -144,7 +144,6 @@ describe('Restore', () => {
     expect(screen.getByRole('heading', { name: 'The restore did not finish' })).toBeOnTheScreen();
     app.repository.shouldFailWrites = false;
     await press('Try again');
-    await flushUpdates();
     await press('Restore backup');
 
     expect(screen.getByText('1 job added.')).toBeOnTheScreen();

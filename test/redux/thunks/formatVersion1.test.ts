@@ -18,6 +18,7 @@ function readFixture(fileName: string) {
 const BACKUP_TEXT = readFixture('backup.json');
 const BACKUP = JSON.parse(BACKUP_TEXT);
 const JOB_ID: string = BACKUP.jobs[0].job.id;
+const STORED_ENTITLEMENT = { ...LIFETIME_ENTITLEMENT, lastCheckedAt: '2027-01-11T10:00:00.000Z' };
 
 async function launchOnStoredFixture() {
   const disk = new Map<string, string>(Object.entries(JSON.parse(readFixture('storage.json'))));
@@ -55,7 +56,7 @@ describe('format version 1', () => {
     const restoredPhone = await restoreOnWipedPhone(BACKUP_TEXT);
 
     expect(await restoredPhone.readJobs()).toEqual(await storedPhone.readJobs());
-    expect({ ...restoredPhone.getState().tables, entitlement: LIFETIME_ENTITLEMENT }).toEqual(
+    expect({ ...restoredPhone.getState().tables, entitlement: STORED_ENTITLEMENT }).toEqual(
       storedPhone.getState().tables,
     );
   });
