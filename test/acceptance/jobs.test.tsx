@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 it('check 1: a fresh install shows the empty state and has no job', async () => {
   const app = await renderApp();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '../builders';
-import { buildBilling } from '../builders/entitlements';
-import { press, renderApp } from '../support/renderApp';
+import { buildJob } from '@/test/builders';
+import { buildBilling } from '@/test/builders/entitlements';
+import { pressControl, renderApp } from '@/test/support/renderApp';
 
 async function openUpgrade() {
-  await press('Settings');
-  await press(/^Free plan/);
+  await pressControl('Settings');
+  await pressControl(/^Free plan/);
 }
 
 it('check 2: a free user with 2 jobs gets the Upgrade prompt, and no job is created', async () => {
@@ -15,7 +15,7 @@ it('check 2: a free user with 2 jobs gets the Upgrade prompt, and no job is crea
     services: { billing: buildBilling() },
   });
 
-  await press('New job');
+  await pressControl('New job');
 
   expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
   expect(screen.getByText('You are on Free · 2 of 2 jobs used')).toBeOnTheScreen();
@@ -26,8 +26,8 @@ it('check 12: Restore activates a lifetime purchase after a reinstall', async ()
   const billing = buildBilling();
   await renderApp({ services: { billing } });
   await openUpgrade();
-  await press(/^Lifetime/, 'radio');
-  await press('Continue');
+  await pressControl(/^Lifetime/, 'radio');
+  await pressControl('Continue');
   screen.unmount();
 
   // The new app has an empty repository, and its refresh at launch fails.
@@ -37,7 +37,7 @@ it('check 12: Restore activates a lifetime purchase after a reinstall', async ()
   expect(screen.getByText(/^You are on Free/)).toBeOnTheScreen();
 
   billing.state.outcome = 'succeed';
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByText('Pro is active · Lifetime')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '../builders';
-import { buildJobOfVolume, LOGO_BASE64 } from '../builders/quotes';
-import { openQuote } from '../support/openQuote';
-import { readHtmlText } from '../support/readHtmlText';
-import { openJob, press, renderApp, typeText } from '../support/renderApp';
+import { buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { buildJobOfVolume, LOGO_BASE64 } from '@/test/builders/quotes';
+import { openQuote } from '@/test/support/openQuote';
+import { readHtmlText } from '@/test/support/readHtmlText';
+import { openJob, pressControl, renderApp, typeText } from '@/test/support/renderApp';
 
 it('check 6: 20 m³, 10 km and two floors cost 660.00, and 792.00 with tax', async () => {
   await renderApp({
@@ -59,16 +59,16 @@ it('check 9: a job is created, quoted and shared without a network', async () =>
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline'));
   const app = await renderApp();
 
-  await press('New job');
+  await pressControl('New job');
   await typeText('Customer name', 'Lena Hartmann');
-  await press('Done');
-  await press('Add room');
-  await press(/^Manual/);
-  await press('Add Armchair');
-  await press('Done');
-  await press('Back');
-  await press('Quote');
-  await press('Share');
+  await pressControl('Done');
+  await pressControl('Add room');
+  await pressControl(/^Manual/);
+  await pressControl('Add Armchair');
+  await pressControl('Done');
+  await pressControl('Back');
+  await pressControl('Quote');
+  await pressControl('Share');
 
   expect(app.files.sharedFiles).toMatchObject([{ name: 'Quote-0001.pdf' }]);
   expect(readHtmlText(app.files.getLastRenderedHtml())).toContain('Armchair');

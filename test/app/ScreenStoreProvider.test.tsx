@@ -1,16 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { buildItem, buildJob, buildRoom } from '../builders';
-import { openJob, press, renderApp } from '../support/renderApp';
+import { buildItem, buildJob, buildRoom } from '@/test/builders';
+import { openJob, pressControl, renderApp } from '@/test/support/renderApp';
 
 /** Leaves Room Editor on top of Job Detail, after the job's volume has dropped from 2 m³ to 1. */
 async function switchOffItem() {
   const room = buildRoom({ items: [buildItem({ name: 'Piano' }), buildItem()] });
   await renderApp({ jobs: [buildJob({ rooms: [room] })] });
   await openJob();
-  await press(/^Living room/);
-  await press('Moving Piano', 'switch');
+  await pressControl(/^Living room/);
+  await pressControl('Moving Piano', 'switch');
 }
 
 function getJobDetailVolume() {
@@ -27,7 +27,7 @@ describe('a covered screen', () => {
   it('is current when it has the focus again', async () => {
     await switchOffItem();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getJobDetailVolume()).toHaveProp('aria-label', 'Volume 1.0 m³');
   });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '../builders';
+import { buildJob } from '@/test/builders';
 import {
   changeAppState,
   leaveField,
   openJob,
-  press,
+  pressControl,
   renderApp,
   typeText,
-} from '../support/renderApp';
+} from '@/test/support/renderApp';
 
 describe('start-up', () => {
   it('shows Retry, not the empty state, when the load fails', async () => {
@@ -27,7 +27,7 @@ describe('start-up', () => {
     await app.restartApp();
 
     app.repository.shouldFailReads = false;
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('heading', { name: 'Jobs' })).toBeOnTheScreen();
   });
@@ -41,9 +41,9 @@ describe('render error', () => {
     }
     await renderApp({ jobs: [buildJob()], services: { PdfViewer: BrokenViewer } });
     await openJob();
-    await press('Quote');
+    await pressControl('Quote');
 
-    await press('Back to jobs');
+    await pressControl('Back to jobs');
 
     expect(screen.getByRole('button', { name: /^Lena Hartmann/ })).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('failed save', () => {
   async function failEdit() {
     const app = await renderApp({ jobs: [buildJob()] });
     await openJob();
-    await press('Edit job');
+    await pressControl('Edit job');
     app.repository.shouldFailWrites = true;
     await typeText('Customer name', 'Lena Okafor');
     await leaveField('Customer name');
@@ -68,7 +68,7 @@ describe('failed save', () => {
   });
 
   it.each([
-    ['Retry', () => press('Retry')],
+    ['Retry', () => pressControl('Retry')],
     ['backgrounding', () => changeAppState('background')],
   ])('stores the value after %s', async (_trigger, retrySave) => {
     const app = await failEdit();

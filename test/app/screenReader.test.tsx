@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildJob } from '../builders';
-import { advanceTime, openJob, press, renderApp, typeText } from '../support/renderApp';
+import { buildJob } from '@/test/builders';
+import { advanceTime, openJob, pressControl, renderApp, typeText } from '@/test/support/renderApp';
 
 function queryQuoteButton() {
   return screen.queryByRole('button', { name: 'Quote' });
@@ -17,26 +17,26 @@ describe('the screen behind a modal', () => {
   it('is hidden while a sheet is open', async () => {
     await openJobDetail();
 
-    await press('More');
+    await pressControl('More');
 
     expect(queryQuoteButton()).toBeNull();
   });
 
   it('stays hidden when a dialog replaces the sheet', async () => {
     await openJobDetail();
-    await press('More');
+    await pressControl('More');
 
-    await press('Delete job');
+    await pressControl('Delete job');
 
     expect(queryQuoteButton()).toBeNull();
   });
 
   it('is reachable after the modal closes', async () => {
     await openJobDetail();
-    await press('More');
-    await press('Delete job');
+    await pressControl('More');
+    await pressControl('Delete job');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(queryQuoteButton()).toBeOnTheScreen();
   });
@@ -45,7 +45,7 @@ describe('the screen behind a modal', () => {
 describe('announcements', () => {
   it('speaks the error of a field', async () => {
     await openJobDetail();
-    await press('Edit job');
+    await pressControl('Edit job');
 
     await typeText('Distance', '1.234');
 
@@ -56,8 +56,8 @@ describe('announcements', () => {
 
   it('speaks the failure of a scan', async () => {
     await openJobDetail({ scanner: { incident: 'trackingLost' } });
-    await press('Add room');
-    await press('Scan');
+    await pressControl('Add room');
+    await pressControl('Scan');
 
     await advanceTime(10_000);
 

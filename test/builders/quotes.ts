@@ -3,12 +3,12 @@ import { calculateJobVolume } from '@/domain/inventory/volume';
 import { priceJob } from '@/domain/pricing/priceJob';
 import { buildQuoteContent, buildQuotedRoom } from '@/domain/quote/buildQuoteContent';
 import { createRevision } from '@/domain/quote/createRevision';
+import measuredHouse from '@/test/fixtures/measured-house.json';
 import { itemCategorySchema } from '@/types/item';
 import type { Job } from '@/types/job';
 import type { RateCard } from '@/types/price';
 import type { Settings } from '@/types/settings';
 
-import measuredHouse from '../fixtures/measured-house.json';
 import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings, TEST_NOW } from '.';
 
 /** A 1 × 1 pixel PNG. */

@@ -1,14 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildRateCard, buildSettings } from '../builders';
-import { buildSignedBundle, toStoredData } from '../builders/backups';
+import { buildRateCard, buildSettings } from '@/test/builders';
+import { buildSignedBundle, toStoredData } from '@/test/builders/backups';
+
 import { chooseFile, openBackup, openRestore } from './support/backupFiles';
-import { getText, openApp, tap, test } from './support/preview';
+import { getText, openApp, tapControl, test } from './support/preview';
 import { downloadFile } from './support/sharedDocument';
 
 async function downloadQuote(page: Page) {
-  await tap(page, /^Zoë Hartmann/);
-  await tap(page, 'View quote');
+  await tapControl(page, /^Zoë Hartmann/);
+  await tapControl(page, 'View quote');
   return (await downloadFile(page, 'Share')).text;
 }
 
@@ -27,8 +28,8 @@ test('export, wipe and restore reproduce the data and the quote', async ({ page 
   await expect(getText(page, /No jobs yet/)).toBeVisible();
   await openRestore(page);
   await chooseFile(page, backupText);
-  await tap(page, 'Restore backup');
-  await tap(page, 'Go to jobs');
+  await tapControl(page, 'Restore backup');
+  await tapControl(page, 'Go to jobs');
 
   expect(await downloadQuote(page)).toBe(expectedHtml);
   await page.reload();

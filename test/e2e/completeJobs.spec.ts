@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildRateCard, buildSettings } from '../builders';
-import { getText, openApp, tap, test } from './support/preview';
+import { buildRateCard, buildSettings } from '@/test/builders';
+
+import { getText, openApp, tapControl, test } from './support/preview';
 import { expectLines, printSharedDocument } from './support/sharedDocument';
 import {
   addCustomItem,
@@ -32,7 +33,7 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
       'Stair carry per m³': '2.5',
       'Packing per m³': '14',
     });
-    await tap(page, 'Settings');
+    await tapControl(page, 'Settings');
     await fillForm(page, /^Company/, {
       'Company name': 'Harbour Removals',
       Address: '8 Example Wharf, Sampleton',
@@ -40,9 +41,9 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
       'E-mail': 'office@example.com',
       'Tax or registration number': 'GB 000 0000 00',
     });
-    await tap(page, /^Quotes/);
+    await tapControl(page, /^Quotes/);
     await fillFields(page, { 'Tax name': 'VAT', Deposit: '25', Terms: 'Balance due on delivery.' });
-    for (const name of ['Done', 'Back']) await tap(page, name);
+    for (const name of ['Done', 'Back']) await tapControl(page, name);
   });
 
   await test.step('survey the house', async () => {
@@ -68,11 +69,11 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
       'Large TV': 1,
       'Large bookcase': 1,
     });
-    await tap(page, /^Living room/);
-    await tap(page, /^Upright piano/);
-    await tap(page, 'Heavy', 'checkbox');
+    await tapControl(page, /^Living room/);
+    await tapControl(page, /^Upright piano/);
+    await tapControl(page, 'Heavy', 'checkbox');
     await fillFields(page, { Note: 'Keep upright.' });
-    for (const name of ['Done', 'Back']) await tap(page, name);
+    for (const name of ['Done', 'Back']) await tapControl(page, name);
     await addRoom(page, 'Dining room', { '6-seat table': 1, 'Dining chair': 6, Sideboard: 1 });
     await addRoom(page, 'Kitchen', { 'Fridge freezer': 1, 'Washing machine': 1 });
     await addRoom(page, 'Bedroom', {
@@ -84,14 +85,14 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
     await addRoom(page, 'Bedroom', { 'Double bed': 1, '2-door wardrobe': 1 });
     await addRoom(page, 'Bedroom', { 'Single bed': 1, Desk: 1, 'Small drawers': 1 });
     await addRoom(page, 'Garage', { Bicycle: 3, 'Lawn mower': 1 });
-    await tap(page, /^Charges and discount/);
-    await tap(page, /^Piano/);
+    await tapControl(page, /^Charges and discount/);
+    await tapControl(page, /^Piano/);
     await fillFields(page, { Discount: '5' });
-    await tap(page, 'Done · €2,486.90');
+    await tapControl(page, 'Done · €2,486.90');
   });
 
   await test.step('the quote has every line and no crew note', async () => {
-    await tap(page, 'Quote');
+    await tapControl(page, 'Quote');
     const quote = await printSharedDocument(page);
 
     expectLines(quote, [
@@ -113,7 +114,7 @@ test('a 3-bed house with a piano and a discount', async ({ page }) => {
   });
 
   await test.step('the crew sheet has the notes and no price', async () => {
-    for (const name of ['Back', 'Checklist', 'More', /^Crew sheet/]) await tap(page, name);
+    for (const name of ['Back', 'Checklist', 'More', /^Crew sheet/]) await tapControl(page, name);
     const crewSheet = await printSharedDocument(page);
 
     expectLines(crewSheet, ['7.5 t truck, 2 loads', 'The dog bites.', 'Heavy', 'Keep upright.']);
@@ -127,7 +128,7 @@ test('a studio under the minimum charge', async ({ page }) => {
   // 1.71 + 0.704 + 0.143 + 1.01 m³ of boxes = 3.567 m³.
   await addRoom(page, 'Bedroom', { 'Sofa bed': 1, Desk: 1, 'Small TV': 1 });
 
-  await tap(page, 'Quote');
+  await tapControl(page, 'Quote');
 
   expectLines(await printSharedDocument(page), [
     'Moving 3.6 m³ × €42.00 €151.20',
@@ -145,9 +146,9 @@ test('12 m³ for storage', async ({ page }) => {
   await startManualRoom(page, 'Other');
   await addCustomItem(page, 'Pallet of archives', [120, 100, 150], 5);
   await addCustomItem(page, 'Exhibition stand', [200, 100, 150], 1);
-  await tap(page, 'Close');
+  await tapControl(page, 'Close');
 
-  await tap(page, /^Storage unit/);
+  await tapControl(page, /^Storage unit/);
   const inventory = await printSharedDocument(page);
 
   // 12 m³ at 2.44 m is 53 sq ft, or 76 sq ft with an aisle: the units of 75 and 100 sq ft.
@@ -159,20 +160,20 @@ test('a signed quote is revised after a rate increase', async ({ page }) => {
   await openConfiguredApp(page);
   await createJob(page, { 'Customer name': 'Lena Hartmann', Distance: '100' });
   await addRoom(page, 'Bedroom', { 'Double bed': 1, '2-door wardrobe': 1 });
-  await tap(page, 'Quote');
+  await tapControl(page, 'Quote');
   await signQuote(page);
   const signedQuote = await printSharedDocument(page);
   // (4.3 × 42 + 100 × 1.80) × 1.2, and then (4.3 × 50 + 100 × 1.80) × 1.2.
   expectLines(signedQuote, ['Moving 4.3 m³ × €42.00 €180.60', 'Total €432.72']);
 
-  for (const name of ['Back', 'Back', 'Settings', /^Rate cards/]) await tap(page, name);
+  for (const name of ['Back', 'Back', 'Settings', /^Rate cards/]) await tapControl(page, name);
   await fillForm(page, /^Standard/, { 'Price per m³': '50' });
   await page.reload();
-  await tap(page, /^Lena Hartmann, Accepted, 4\.3 m³, €432\.72/);
+  await tapControl(page, /^Lena Hartmann, Accepted, 4\.3 m³, €432\.72/);
   await expect(getText(page, 'Quoted €432.72 · now €474.00')).toBeVisible();
-  await tap(page, 'Update quote');
+  await tapControl(page, 'Update quote');
   await getText(page, 'Update the quote?').waitFor();
-  await tap(page, 'Update quote');
+  await tapControl(page, 'Update quote');
 
   const signature = page.frameLocator('iframe').getByRole('img', { name: 'Signature' });
   const revisedQuote = await printSharedDocument(page);
@@ -180,7 +181,7 @@ test('a signed quote is revised after a rate increase', async ({ page }) => {
   expectLines(revisedQuote, ['Moving 4.3 m³ × €50.00 €215.00', 'Total €474.00']);
   await expect(signature).toBeHidden();
 
-  for (const name of ['Back', /^Quote 0001 Signed/]) await tap(page, name);
+  for (const name of ['Back', /^Quote 0001 Signed/]) await tapControl(page, name);
   expect(await printSharedDocument(page)).toBe(signedQuote);
   await expect(signature).toBeVisible();
 });

@@ -1,11 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { PAGE_MARGIN_PT, PAGE_SIZES } from '@/data/paper';
+import { buildJob, buildSettings } from '@/test/builders';
+import { buildLimitCase, buildUnusualTextCase, renderDocuments } from '@/test/builders/documents';
+import { buildJobOfVolume, buildNumberedRooms } from '@/test/builders/quotes';
 import { JOB_LIMITS } from '@/types/limits';
 
-import { buildJob, buildSettings } from '../builders';
-import { buildLimitCase, buildUnusualTextCase, renderDocuments } from '../builders/documents';
-import { buildJobOfVolume, buildNumberedRooms } from '../builders/quotes';
 import { printPdf, readPageTexts } from './support/printPdf';
 
 const DOCUMENT_NAMES = ['quote', 'crewSheet', 'storageInventory'] as const;

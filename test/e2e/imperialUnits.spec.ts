@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getText, openApp, tap, test } from './support/preview';
+import { getText, openApp, tapControl, test } from './support/preview';
 import { expectLines, printSharedDocument } from './support/sharedDocument';
 import { addCustomItem, createJob, fillForm, startManualRoom } from './support/steps';
 
@@ -13,13 +13,13 @@ test.describe('in the United States', () => {
 
   test('a 20-desk office on a Saturday in imperial units', async ({ page }) => {
     await openApp(page);
-    for (const name of ['Settings', /^Units/]) await tap(page, name);
-    await tap(page, /^Imperial/, 'radio');
-    await tap(page, /^Currency/);
+    for (const name of ['Settings', /^Units/]) await tapControl(page, name);
+    await tapControl(page, /^Imperial/, 'radio');
+    await tapControl(page, /^Currency/);
     await page.getByRole('searchbox', { name: 'Search currencies' }).fill('USD');
-    await tap(page, /^US Dollar/, 'radio');
+    await tapControl(page, /^US Dollar/, 'radio');
     await fillForm(page, /^Tax/, { 'Tax rate': '8.25', 'Tax name': 'Sales tax' });
-    await tap(page, 'Back');
+    await tapControl(page, 'Back');
     await fillForm(page, /^Set your rates/, {
       'Price per cu ft': '4.50',
       'Price per mi': '3',
@@ -41,13 +41,13 @@ test.describe('in the United States', () => {
     await addCustomItem(page, 'Task chair', [24, 24, 36], 20);
     await addCustomItem(page, 'Plan chest', [48, 12, 12], 8);
     await addCustomItem(page, 'Boardroom table', [103, 48, 36], 1);
-    await tap(page, 'Close');
+    await tapControl(page, 'Close');
     await getText(page, 'No charge for a weekend move').waitFor();
-    await tap(page, 'Add charge');
+    await tapControl(page, 'Add charge');
     await expect(getText(page, /^Sat 6 Feb · 12 mi/)).toBeVisible();
     await expect(page.getByRole('button', { name: /^26 ft truck.* lb$/ })).toBeVisible();
 
-    await tap(page, 'Quote');
+    await tapControl(page, 'Quote');
     const quote = await printSharedDocument(page, 'letter');
 
     expectLines(quote, [

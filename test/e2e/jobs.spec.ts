@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildJob } from '../builders';
-import { getText, openApp, tap, test } from './support/preview';
+import { buildJob } from '@/test/builders';
+
+import { getText, openApp, tapControl, test } from './support/preview';
 import { swipeLeft } from './support/rooms';
 
 test.use({ hasTouch: true });
@@ -17,7 +18,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a swipe and its confirmation delete only that job', async ({ page }) => {
-  await tap(page, 'Delete job');
+  await tapControl(page, 'Delete job');
   await expect(getText(page, 'All 1')).toBeVisible();
 
   await page.reload();
@@ -27,7 +28,7 @@ test('a swipe and its confirmation delete only that job', async ({ page }) => {
 });
 
 test('a swiped job opens again after the confirmation is cancelled', async ({ page }) => {
-  await tap(page, 'Cancel');
+  await tapControl(page, 'Cancel');
 
   await getJobCard(page, 'Tom Reilly').click();
 

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { buildJob } from '../builders';
-import { openApp, tap, test } from './support/preview';
+import { buildJob } from '@/test/builders';
+
+import { openApp, tapControl, test } from './support/preview';
 
 const TRANSITION_DURATIONS = { reduce: '0s', 'no-preference': '0.18s' };
 
@@ -10,26 +11,26 @@ for (const reducedMotion of ['reduce', 'no-preference'] as const) {
     test.beforeEach(async ({ page }) => {
       await page.emulateMedia({ reducedMotion });
       await openApp(page, { jobs: [buildJob()] });
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, /^Lena Hartmann/);
     });
 
     test('a sheet opens, and closes by its button and by its backdrop', async ({ page }) => {
       const lastRow = page.getByRole('button', { name: 'Delete job' });
 
-      await tap(page, 'More');
+      await tapControl(page, 'More');
       await expect(lastRow).toBeInViewport({ ratio: 1 });
-      await tap(page, 'Close');
+      await tapControl(page, 'Close');
       await expect(lastRow).toBeHidden();
 
-      await tap(page, 'More');
+      await tapControl(page, 'More');
       await expect(lastRow).toBeInViewport({ ratio: 1 });
       await page.mouse.click(200, 200);
       await expect(lastRow).toBeHidden();
     });
 
     test('the thumb of a switch follows the setting', async ({ page }) => {
-      await tap(page, 'Edit job');
-      await tap(page, 'Packing service', 'switch');
+      await tapControl(page, 'Edit job');
+      await tapControl(page, 'Packing service', 'switch');
 
       const track = page.getByRole('switch', { name: 'Packing service' }).locator('> div').last();
       const thumb = track.locator('> div');

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getText, openApp, tap, test } from './support/preview';
+import { getText, openApp, tapControl, test } from './support/preview';
 import { downloadFile, printSharedDocument } from './support/sharedDocument';
 import { addRoom, createJob, fillForm, signQuote } from './support/steps';
 
@@ -15,8 +15,8 @@ test('a manually entered job survives a reload and is shared with the network of
   await page.reload();
   await getText(page, 'Lena Hartmann').waitFor();
   await context.setOffline(true);
-  await tap(page, /^Lena Hartmann/);
-  await tap(page, 'Quote');
+  await tapControl(page, /^Lena Hartmann/);
+  await tapControl(page, 'Quote');
   const text = await printSharedDocument(page);
 
   // 1.798 + 1.4976 + 1.01 m³ of boxes = 4.3 m³. At the example rates, (172 + 120) × 1.2.
@@ -36,24 +36,25 @@ test('the main flows make no network request', async ({ page }) => {
     await addRoom(page, 'Kitchen', { Microwave: 1 });
   });
   await test.step('scan', async () => {
-    for (const name of ['Add room', 'Scan', 'Finish', 'Add Boxes', 'Back']) await tap(page, name);
+    for (const name of ['Add room', 'Scan', 'Finish', 'Add Boxes', 'Back'])
+      await tapControl(page, name);
   });
   await test.step('quote and signature', async () => {
-    await tap(page, 'Quote');
+    await tapControl(page, 'Quote');
     await signQuote(page);
     await downloadFile(page, 'Share');
-    await tap(page, 'Back');
+    await tapControl(page, 'Back');
   });
   await test.step('checklist', async () => {
-    await tap(page, 'Checklist');
-    await tap(page, /^Microwave/, 'checkbox');
-    await tap(page, 'Back');
-    await tap(page, 'Back');
+    await tapControl(page, 'Checklist');
+    await tapControl(page, /^Microwave/, 'checkbox');
+    await tapControl(page, 'Back');
+    await tapControl(page, 'Back');
   });
   await test.step('settings and backup', async () => {
-    await tap(page, 'Settings');
+    await tapControl(page, 'Settings');
     await fillForm(page, /^Company/, { 'Company name': 'Harbour Removals' });
-    await tap(page, /^Backup and restore/);
+    await tapControl(page, /^Backup and restore/);
     await downloadFile(page, 'Share backup');
   });
 

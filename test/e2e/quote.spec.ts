@@ -1,14 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildMeasuredHouse } from '../builders/quotes';
-import { getText, openApp, tap, test } from './support/preview';
+import { buildMeasuredHouse } from '@/test/builders/quotes';
+
+import { getText, openApp, tapControl, test } from './support/preview';
 import { printSharedDocument } from './support/sharedDocument';
 import { signQuote } from './support/steps';
 
 async function openMeasuredHouse(page: Page) {
   const { job, rateCard } = buildMeasuredHouse();
   await openApp(page, { jobs: [job], rateCards: [rateCard] });
-  await tap(page, /^Zoë/);
+  await tapControl(page, /^Zoë/);
 }
 
 test('the measured house is 47.8 m³ and €2,520.48 on Job Detail', async ({ page }) => {
@@ -20,7 +21,7 @@ test('the measured house is 47.8 m³ and €2,520.48 on Job Detail', async ({ pa
 
 test('the measured house is 47.8 m³ and €2,520.48 in the shared PDF', async ({ page }) => {
   await openMeasuredHouse(page);
-  await tap(page, 'Quote');
+  await tapControl(page, 'Quote');
 
   const text = await printSharedDocument(page);
 
@@ -30,13 +31,13 @@ test('the measured house is 47.8 m³ and €2,520.48 in the shared PDF', async (
 
 test('a drawn signature is still on the quote after a reload', async ({ page }) => {
   await openMeasuredHouse(page);
-  await tap(page, 'Quote');
+  await tapControl(page, 'Quote');
   await signQuote(page);
   await expect(getText(page, /^Signed \d/)).toBeVisible();
 
   await page.reload();
-  await tap(page, /^Zoë/);
-  await tap(page, 'Quote');
+  await tapControl(page, /^Zoë/);
+  await tapControl(page, 'Quote');
 
   await expect(page.frameLocator('iframe').getByRole('img', { name: 'Signature' })).toBeVisible();
 });

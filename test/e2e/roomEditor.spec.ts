@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildItem, buildJob, buildRoom } from '../builders';
+import { buildItem, buildJob, buildRoom } from '@/test/builders';
+
 import { openRoom, swipeLeft } from './support/rooms';
-import { getText, openApp, tap, test } from './support/preview';
+import { getText, openApp, tapControl, test } from './support/preview';
 
 function getRows(page: Page) {
   return page.getByRole('button', { name: / cm / });
@@ -38,7 +39,7 @@ test('a swipe deletes an item, and Undo restores it', async ({ page }) => {
   await expect(getText(page, 'Desk deleted')).toBeVisible();
   await expect(getRows(page)).toHaveText([/^Sofa/, /^Cot/]);
 
-  await tap(page, 'Undo');
+  await tapControl(page, 'Undo');
 
   await expect(getRows(page)).toHaveText([/^Sofa/, /^Desk/, /^Cot/]);
 });

@@ -1,6 +1,6 @@
+import { TEST_NOW } from '@/test/builders';
 import type { Services } from '@/types/services';
 
-import { TEST_NOW } from '../builders';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryRepository } from './MemoryRepository';
 

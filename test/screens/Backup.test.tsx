@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildJob, buildRateCard, buildSettings } from '../builders';
+import { buildJob, buildRateCard, buildSettings } from '@/test/builders';
 import {
   buildBackupFile,
   buildJobFile,
@@ -8,10 +8,10 @@ import {
   buildSignedBundle,
   toFileText,
   toStoredData,
-} from '../builders/backups';
-import { MemoryRepository } from '../fakes/MemoryRepository';
-import { press, pressButtonTwice, renderApp } from '../support/renderApp';
-import type { StoredData } from '../support/seedRepository';
+} from '@/test/builders/backups';
+import { MemoryRepository } from '@/test/fakes/MemoryRepository';
+import { pressControl, pressButtonTwice, renderApp } from '@/test/support/renderApp';
+import type { StoredData } from '@/test/support/seedRepository';
 
 const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
 const BACKUP_TEXT = toFileText(buildBackupFile([BUNDLE], { settings: { companyName: 'File' } }));
@@ -22,16 +22,16 @@ const CONFLICTING_DATA = toStoredData({
 
 async function openBackup(data: StoredData = {}, repository = new MemoryRepository()) {
   const app = await renderApp({ ...data, services: { repository } });
-  await press('Settings');
-  await press(/^Backup and restore/);
+  await pressControl('Settings');
+  await pressControl(/^Backup and restore/);
   return app;
 }
 
 async function openFile(text: string | null, data: StoredData = {}) {
   const app = await openBackup(data);
   app.files.pickedFile = text === null ? null : buildPickedFile(text);
-  await press(/^Restore a backup/);
-  await press('Choose file');
+  await pressControl(/^Restore a backup/);
+  await pressControl('Choose file');
   return app;
 }
 
@@ -39,10 +39,10 @@ describe('Backup', () => {
   it('shows the date of the last backup, also after a restart', async () => {
     const app = await openBackup(toStoredData(BUNDLE));
     expect(screen.getByText('Never')).toBeOnTheScreen();
-    await press('Save backup');
+    await pressControl('Save backup');
     await app.restartApp();
-    await press('Settings');
-    await press(/^Backup and restore/);
+    await pressControl('Settings');
+    await pressControl(/^Backup and restore/);
 
     expect(app.files.savedFiles).toMatchObject([{ name: 'Roomtally-backup-2027-01-11.json' }]);
     expect(screen.getByText('11 Jan 2027')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ describe('Backup', () => {
     const app = await openBackup(toStoredData(BUNDLE));
     jest.spyOn(app.files, 'writeJsonFile').mockReturnValue(new Promise(() => {}));
 
-    await press('Share backup');
+    await pressControl('Share backup');
 
     expect(screen.getByRole('progressbar', { name: 'Making your backup' })).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('Backup', () => {
     const repository = new MemoryRepository();
     repository.jobs.set('a', '{').set('b', '{');
     await openBackup({}, repository);
-    await press('Share backup');
+    await pressControl('Share backup');
 
     expect(screen.getByText('This backup leaves out 2 jobs')).toBeOnTheScreen();
   });
@@ -110,8 +110,8 @@ describe('Restore', () => {
   it('lists the restored job on Jobs', async () => {
     await openFile(BACKUP_TEXT);
 
-    await press('Restore backup');
-    await press('Go to jobs');
+    await pressControl('Restore backup');
+    await pressControl('Go to jobs');
 
     expect(screen.getByRole('button', { name: /^Lena Hartmann/ })).toBeOnTheScreen();
   });
@@ -119,8 +119,8 @@ describe('Restore', () => {
   it('keeps both versions of a conflict by default', async () => {
     await openFile(BACKUP_TEXT, CONFLICTING_DATA);
     expect(screen.getByRole('radio', { name: 'Keep both' })).toBeChecked();
-    await press('Restore backup');
-    await press('Go to jobs');
+    await pressControl('Restore backup');
+    await pressControl('Go to jobs');
 
     expect(screen.getAllByRole('button', { name: /^Lena Hartmann/ })).toHaveLength(2);
     expect(screen.getByText('Lena Hartmann (restored copy)')).toBeOnTheScreen();
@@ -130,9 +130,9 @@ describe('Restore', () => {
     const app = await openFile(BACKUP_TEXT, { settings: buildSettings({ companyName: 'Phone' }) });
     const choice = within(screen.getByLabelText('Company and quote settings'));
     fireEvent.press(choice.getByRole('radio', { name: 'Use the file’s' }));
-    await press('Restore backup');
+    await pressControl('Restore backup');
     expect(app.repository.tables.get('settings')).toContain('"companyName":"Phone"');
-    await press('Replace');
+    await pressControl('Replace');
 
     expect(app.repository.tables.get('settings')).toContain('"companyName":"File"');
   });
@@ -140,11 +140,11 @@ describe('Restore', () => {
   it('completes on a retry after a failed write', async () => {
     const app = await openFile(BACKUP_TEXT);
     app.repository.shouldFailWrites = true;
-    await press('Restore backup');
+    await pressControl('Restore backup');
     expect(screen.getByRole('heading', { name: 'The restore did not finish' })).toBeOnTheScreen();
     app.repository.shouldFailWrites = false;
-    await press('Try again');
-    await press('Restore backup');
+    await pressControl('Try again');
+    await pressControl('Restore backup');
 
     expect(screen.getByText('1 job added.')).toBeOnTheScreen();
   });
@@ -173,7 +173,7 @@ describe('Restore', () => {
   it('navigates to Upgrade when a new shared job is past the free limit', async () => {
     const jobs = [buildJob(), buildJob()];
     const app = await openFile(toFileText(buildJobFile(BUNDLE)), { jobs });
-    await press('Get Pro to import');
+    await pressControl('Get Pro to import');
 
     expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
     expect(app.repository.jobs.size).toBe(2);

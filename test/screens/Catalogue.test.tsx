@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem, buildJob, buildRoom, buildSettings } from '@/test/builders';
-import { openJob, press, renderApp, typeText } from '@/test/support/renderApp';
+import { openJob, pressControl, renderApp, typeText } from '@/test/support/renderApp';
 import { expectRoomTotal, renderRoom } from '@/test/support/renderRoom';
 
 async function renderCatalogue(...args: Parameters<typeof renderRoom>) {
   const app = await renderRoom(...args);
-  await press('Add items');
+  await pressControl('Add items');
   return app;
 }
 
 async function searchCatalogue(query: string) {
-  await press('Search');
+  await pressControl('Search');
   await typeText('Search the catalogue', query);
 }
 
@@ -30,8 +30,8 @@ describe('Catalogue', () => {
   it('adds a unit with each tap, and updates the running volume', async () => {
     await renderCatalogue();
 
-    await press('Add Armchair');
-    await press('Add Armchair, 1 added');
+    await pressControl('Add Armchair');
+    await pressControl('Add Armchair, 1 added');
 
     expect(screen.getByRole('button', { name: 'Add Armchair, 2 added' })).toBeOnTheScreen();
     expectRoomTotal('1.43 m³');
@@ -39,10 +39,10 @@ describe('Catalogue', () => {
 
   it('removes a unit with the minus button', async () => {
     const { readStoredItems } = await renderCatalogue();
-    await press(/^Add Armchair/);
-    await press(/^Add Armchair/);
+    await pressControl(/^Add Armchair/);
+    await pressControl(/^Add Armchair/);
 
-    await press('Remove one: Armchair');
+    await pressControl('Remove one: Armchair');
 
     expect(await readStoredItems()).toMatchObject([{ name: 'Armchair', qty: 1 }]);
   });
@@ -50,17 +50,17 @@ describe('Catalogue', () => {
   it('adds the box estimate with one tap, and then single boxes', async () => {
     await renderCatalogue();
 
-    await press('Add 12 boxes');
-    await press('Add a box');
+    await pressControl('Add 12 boxes');
+    await pressControl('Add a box');
 
     expect(screen.getByText('13 boxes')).toBeOnTheScreen();
   });
 
   it('keeps the order of Recent while its tiles are tapped', async () => {
     await renderCatalogue({}, { recentPieceIds: ['cot', 'desk'] });
-    await press('Recent', 'radio');
+    await pressControl('Recent', 'radio');
 
-    await press('Add Desk');
+    await pressControl('Add Desk');
 
     expect(getTileNames()).toEqual(['Add Cot', 'Add Desk, 1 added']);
   });
@@ -77,17 +77,17 @@ describe('Catalogue', () => {
     await renderCatalogue();
     await searchCatalogue('Harp');
 
-    await press('Add as custom item');
+    await pressControl('Add as custom item');
 
     expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Harp');
   });
 
   it('deletes a custom piece after a confirmation', async () => {
     await renderCatalogue({}, { customPieces: [buildItem({ name: 'Harp' })] });
-    await press('My items', 'radio');
+    await pressControl('My items', 'radio');
 
-    await press('Delete Harp from my catalogue');
-    await press('Delete');
+    await pressControl('Delete Harp from my catalogue');
+    await pressControl('Delete');
 
     expect(screen.getByText('No items of your own yet')).toBeOnTheScreen();
   });
@@ -97,15 +97,15 @@ describe('adding rooms', () => {
   async function startManualRoom() {
     await renderApp({ jobs: [buildJob()] });
     await openJob();
-    await press('Add room');
-    await press('Kitchen', 'radio');
-    await press('Manual');
+    await pressControl('Add room');
+    await pressControl('Kitchen', 'radio');
+    await pressControl('Manual');
   }
 
   it('navigates from Manual through the Catalogue to the Room Editor', async () => {
     await startManualRoom();
 
-    await press('Done');
+    await pressControl('Done');
 
     expect(screen.getByRole('heading', { name: 'Kitchen' })).toBeOnTheScreen();
   });
@@ -113,32 +113,32 @@ describe('adding rooms', () => {
   it('continues to the next room with one tap on its type', async () => {
     await startManualRoom();
 
-    await press('Next room');
-    await press('Garage');
+    await pressControl('Next room');
+    await pressControl('Garage');
 
     expect(getTileNames()[0]).toBe('Add Bicycle');
   });
 
   it('returns to the job with one Back after several rooms', async () => {
     await startManualRoom();
-    await press('Next room');
-    await press('Hall');
-    await press('Done');
-    await press('Next room');
-    await press('Loft');
-    await press('Done');
+    await pressControl('Next room');
+    await pressControl('Hall');
+    await pressControl('Done');
+    await pressControl('Next room');
+    await pressControl('Loft');
+    await pressControl('Done');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Quote' })).toBeOnTheScreen();
   });
 
   it('allows switching to Scan in the Next room sheet', async () => {
     await startManualRoom();
-    await press('Next room');
+    await pressControl('Next room');
 
-    await press('Scan', 'radio');
-    await press('Bedroom');
+    await pressControl('Scan', 'radio');
+    await pressControl('Bedroom');
 
     expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
   });
@@ -151,10 +151,10 @@ describe('adding rooms', () => {
       scanner: { hasSensor: false },
     });
     await openJob();
-    await press(/^Living room/);
-    await press('Next room');
+    await pressControl(/^Living room/);
+    await pressControl('Next room');
 
-    await press('Bedroom');
+    await pressControl('Bedroom');
 
     expect(getTileNames()[0]).toBe('Add Double bed');
   });

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildItem, buildJob, buildRoom } from '@/test/builders';
+import { openJob, pressControl, renderApp, typeText } from '@/test/support/renderApp';
 import type { Job } from '@/types/job';
 import type { Room } from '@/types/room';
-
-import { buildItem, buildJob, buildRoom } from '../builders';
-import { openJob, press, renderApp, typeText } from '../support/renderApp';
 
 const SOFA = buildItem({ id: 'sofa', name: 'Sofa' });
 const CHAIRS = buildItem({ id: 'chairs', name: 'Chair', qty: 4 });
@@ -13,7 +12,7 @@ async function openChecklist(room: Partial<Room>, details: Partial<Job> = {}) {
   const job = buildJob({ rooms: [buildRoom(room)], ...details });
   const app = await renderApp({ jobs: [job] });
   await openJob();
-  await press('Checklist');
+  await pressControl('Checklist');
   return { ...app, job };
 }
 
@@ -31,8 +30,8 @@ describe('ticking', () => {
   it('removes a tick on the second press', async () => {
     await openChecklist({ items: [CHAIRS] });
 
-    await press('Chair, 3 of 4', 'checkbox');
-    await press('Chair, 3 of 4', 'checkbox');
+    await pressControl('Chair, 3 of 4', 'checkbox');
+    await pressControl('Chair, 3 of 4', 'checkbox');
 
     expect(queryCheckbox('Chair, 3 of 4')).not.toBeChecked();
   });
@@ -40,8 +39,8 @@ describe('ticking', () => {
   it('signals a tick and its removal with a haptic each', async () => {
     const { haptics } = await openChecklist({ items: [CHAIRS] });
 
-    await press('Chair, 3 of 4', 'checkbox');
-    await press('Chair, 3 of 4', 'checkbox');
+    await pressControl('Chair, 3 of 4', 'checkbox');
+    await pressControl('Chair, 3 of 4', 'checkbox');
 
     expect(haptics.signalSelection).toHaveBeenCalledTimes(2);
   });
@@ -49,16 +48,17 @@ describe('ticking', () => {
   it('ticks the rest of a row, then clears it', async () => {
     await openChecklist({ items: [SOFA, CHAIRS] }, { ticks: { chairs: [[2, 0]] } });
 
-    await press('Chair, all 4', 'checkbox');
+    await pressControl('Chair, all 4', 'checkbox');
     expect(screen.getByText('4/5 loaded')).toBeOnTheScreen();
-    await press('Chair, all 4', 'checkbox');
+    await pressControl('Chair, all 4', 'checkbox');
     expect(screen.getByText('0/5 loaded')).toBeOnTheScreen();
   });
 
   it('counts a large quantity without tick boxes, and stops at the quantity', async () => {
     await openChecklist({ items: [SOFA], boxesSmall: 19 });
 
-    for (const step of ['load 10', 'load 10', 'unload 1']) await press(`Small boxes, ${step}`);
+    for (const step of ['load 10', 'load 10', 'unload 1'])
+      await pressControl(`Small boxes, ${step}`);
 
     expect(screen.getByText('18 of 19')).toBeOnTheScreen();
     expect(queryCheckbox('Small boxes, 1 of 19')).toBeNull();
@@ -68,7 +68,7 @@ describe('ticking', () => {
     const rooms = [buildRoom({ items: [SOFA] }), buildRoom({ name: 'Hall', items: [CHAIRS] })];
     await openChecklist({}, { rooms });
 
-    await press('Chair, 1 of 4', 'checkbox');
+    await pressControl('Chair, 1 of 4', 'checkbox');
 
     expect(screen.getByText('0/1')).toBeOnTheScreen();
     expect(screen.getByText('1/4')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('ticking', () => {
     const getRowProps = () => screen.getAllByRole('checkbox').map((row) => row.props);
     const propsBeforeTick = new Set(getRowProps());
 
-    await press('Item 3', 'checkbox');
+    await pressControl('Item 3', 'checkbox');
 
     expect(propsBeforeTick.size).toBeLessThan(40);
     expect(getRowProps().filter((props) => !propsBeforeTick.has(props))).toHaveLength(1);
@@ -91,7 +91,7 @@ describe('ticking', () => {
     const { repository } = await openChecklist({ items: [SOFA, CHAIRS] });
     repository.shouldFailWrites = true;
 
-    await press('Sofa', 'checkbox');
+    await pressControl('Sofa', 'checkbox');
 
     expect(queryCheckbox('Sofa')).toBeChecked();
     expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ describe('ticking', () => {
     const releaseLock = wakeLock.acquire.mock.results[0]?.value;
     expect(releaseLock).not.toHaveBeenCalled();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(releaseLock).toHaveBeenCalledTimes(1);
   });
@@ -112,28 +112,28 @@ describe('filter and search', () => {
   it('hides the rows that were loaded before the filter was applied', async () => {
     await openChecklist({ items: [SOFA, CHAIRS] }, { ticks: { sofa: [[0, 0]] } });
 
-    await press('Still to load 4', 'radio');
+    await pressControl('Still to load 4', 'radio');
 
     expect(queryCheckbox('Sofa')).toBeNull();
   });
 
   it('keeps a newly loaded row listed until it is hidden', async () => {
     await openChecklist({ items: [SOFA, CHAIRS] });
-    await press(/^Still to load/, 'radio');
+    await pressControl(/^Still to load/, 'radio');
 
-    await press('Sofa', 'checkbox');
+    await pressControl('Sofa', 'checkbox');
     expect(queryCheckbox('Sofa')).toBeChecked();
-    await press('Hide 1 loaded row');
+    await pressControl('Hide 1 loaded row');
     expect(queryCheckbox('Sofa')).toBeNull();
   });
 
   it('navigates from a search with no match back to every row', async () => {
     await openChecklist({ items: [SOFA] });
-    await press('Search');
+    await pressControl('Search');
 
     await typeText('Search the checklist', 'piano');
     expect(screen.getByText('No match')).toBeOnTheScreen();
-    await press('Show everything');
+    await pressControl('Show everything');
     expect(queryCheckbox('Sofa')).toBeOnTheScreen();
   });
 });
@@ -144,10 +144,10 @@ describe('reset', () => {
     ['Cancel', '1/5 loaded'],
   ])('needs a confirmation, and %s leaves %s', async (buttonName, expectedProgress) => {
     await openChecklist({ items: [SOFA, CHAIRS] }, { ticks: { sofa: [[0, 0]] } });
-    await press('More');
-    await press('Reset checklist');
+    await pressControl('More');
+    await pressControl('Reset checklist');
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
   });
@@ -157,8 +157,8 @@ describe('completion', () => {
   it('offers to mark the job done after the last tick', async () => {
     const { repository, job } = await openChecklist({ items: [SOFA] });
 
-    await press('Sofa', 'checkbox');
-    await press('Mark job done');
+    await pressControl('Sofa', 'checkbox');
+    await pressControl('Mark job done');
 
     expect(await repository.readJob(job.id)).toMatchObject({ value: { status: 'done' } });
   });
@@ -166,8 +166,8 @@ describe('completion', () => {
   it('allows removing a mistaken last tick', async () => {
     await openChecklist({ items: [SOFA] }, { ticks: { sofa: [[0, 0]] } });
 
-    await press('Review the list');
-    await press('Sofa', 'checkbox');
+    await pressControl('Review the list');
+    await pressControl('Sofa', 'checkbox');
 
     expect(screen.getByText('0/1 loaded')).toBeOnTheScreen();
   });
@@ -189,7 +189,7 @@ describe('information for the crew', () => {
   it('shows the addresses with their access', async () => {
     await openChecklist({ items: [SOFA] }, { originAddress: '14 Quay Road', originFloor: 2 });
 
-    await press(/^Addresses and notes/);
+    await pressControl(/^Addresses and notes/);
 
     expect(screen.getByText('14 Quay Road')).toBeOnTheScreen();
     expect(screen.getByText('Floor 2, no lift')).toBeOnTheScreen();
@@ -198,8 +198,8 @@ describe('information for the crew', () => {
   it('opens the crew sheet', async () => {
     const { files } = await openChecklist({ items: [SOFA] }, { crewNotes: 'Gate code 4711' });
 
-    await press('More');
-    await press(/^Crew sheet/);
+    await pressControl('More');
+    await pressControl(/^Crew sheet/);
 
     expect(files.getLastRenderedHtml()).toContain('Gate code 4711');
   });

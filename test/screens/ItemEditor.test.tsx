@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '@/test/builders';
-import { press, typeText } from '@/test/support/renderApp';
+import { pressControl, typeText } from '@/test/support/renderApp';
 import { expectRoomTotal, renderRoom } from '@/test/support/renderRoom';
 
 describe('a new item', () => {
   async function renderNewItem(...args: Parameters<typeof renderRoom>) {
     const app = await renderRoom(...args);
-    await press('Add items');
-    await press('Custom item');
+    await pressControl('Add items');
+    await pressControl('Custom item');
     return app;
   }
 
@@ -23,7 +23,7 @@ describe('a new item', () => {
     await renderNewItem();
     await typeText('Length', '100');
 
-    await press('Add item');
+    await pressControl('Add item');
 
     for (const message of ['Enter a name', 'Enter the width', 'Enter the height']) {
       expect(screen.getByText(message)).toBeOnTheScreen();
@@ -34,7 +34,7 @@ describe('a new item', () => {
     await renderNewItem({}, { unitSystem: 'imperial' });
     await enterHarp();
 
-    await press('Add item');
+    await pressControl('Add item');
 
     expectRoomTotal('4 cu ft');
   });
@@ -42,10 +42,10 @@ describe('a new item', () => {
   it('can be kept as a custom piece', async () => {
     await renderNewItem();
     await enterHarp();
-    await press('Keep in my catalogue', 'switch');
-    await press('Add item');
+    await pressControl('Keep in my catalogue', 'switch');
+    await pressControl('Add item');
 
-    await press('My items', 'radio');
+    await pressControl('My items', 'radio');
 
     expect(screen.getByRole('button', { name: 'Add Harp, 1 added' })).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('a new item', () => {
   it('closes without a confirmation while nothing is entered', async () => {
     await renderNewItem();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('heading', { name: 'Add items' })).toBeOnTheScreen();
   });
@@ -62,8 +62,8 @@ describe('a new item', () => {
     await renderNewItem();
     await typeText('Item name', 'Harp');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Harp');
   });
@@ -72,8 +72,8 @@ describe('a new item', () => {
     await renderNewItem();
     await enterHarp();
 
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expectRoomTotal('0.00 m³');
   });
@@ -82,16 +82,16 @@ describe('a new item', () => {
 describe('a stored item', () => {
   async function renderSofa() {
     const app = await renderRoom({ items: [buildItem({ name: 'Desk' }), buildItem()] });
-    await press(/^Sofa/);
+    await pressControl(/^Sofa/);
     return app;
   }
 
   it('shows its handling flags and note in the Room Editor', async () => {
     await renderSofa();
 
-    await press('Heavy', 'checkbox');
+    await pressControl('Heavy', 'checkbox');
     await typeText('Note', 'Legs unscrew');
-    await press('Done');
+    await pressControl('Done');
 
     expect(screen.getByText('Heavy')).toBeOnTheScreen();
     expect(screen.getByText('Legs unscrew')).toBeOnTheScreen();
@@ -109,7 +109,7 @@ describe('a stored item', () => {
   it('moves up without a drag', async () => {
     const { readStoredItems } = await renderSofa();
 
-    await press('Move up');
+    await pressControl('Move up');
 
     expect(await readStoredItems()).toMatchObject([{ name: 'Sofa' }, { name: 'Desk' }]);
   });
@@ -117,7 +117,7 @@ describe('a stored item', () => {
   it('is deleted without a swipe', async () => {
     await renderSofa();
 
-    await press('Delete item');
+    await pressControl('Delete item');
 
     expectRoomTotal('1.00 m³');
   });
@@ -125,7 +125,7 @@ describe('a stored item', () => {
   it('can be kept as a custom piece', async () => {
     const { repository } = await renderSofa();
 
-    await press(/^Keep in my catalogue/);
+    await pressControl(/^Keep in my catalogue/);
 
     expect(await repository.readTable('settings')).toMatchObject({
       value: { customPieces: [{ name: 'Sofa', lengthCm: 200 }] },

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Job } from '@/types/job';
-
 import {
   buildItem,
   buildJob,
@@ -9,10 +7,11 @@ import {
   buildRoom,
   buildSettings,
   TEST_NOW,
-} from '../builders';
-import { buildIssuedQuote } from '../builders/quotes';
-import { readStoredJobs } from '../support/readStoredJobs';
-import { openJob, press, renderApp, typeText } from '../support/renderApp';
+} from '@/test/builders';
+import { buildIssuedQuote } from '@/test/builders/quotes';
+import { readStoredJobs } from '@/test/support/readStoredJobs';
+import { openJob, pressControl, renderApp, typeText } from '@/test/support/renderApp';
+import type { Job } from '@/types/job';
 
 const ROOMS = [buildRoom({ items: [buildItem({ qty: 20 })] })];
 
@@ -43,7 +42,7 @@ describe('Job Detail', () => {
   it('navigates to the name field, and issues nothing, when the customer name is empty', async () => {
     const app = await openJobDetail({ customerName: '' });
 
-    await press('Quote');
+    await pressControl('Quote');
 
     expect(screen.getByText('Enter the customer’s name to make a quote')).toBeOnTheScreen();
     expect(app.repository.snapshots.size).toBe(0);
@@ -52,8 +51,8 @@ describe('Job Detail', () => {
   it('sets the status manually', async () => {
     const app = await openJobDetail();
 
-    await press(/^Status/);
-    await press(/^Accepted/, 'radio');
+    await pressControl(/^Status/);
+    await pressControl(/^Accepted/, 'radio');
 
     expect(await readStoredJobs(app.repository)).toMatchObject([{ status: 'accepted' }]);
   });
@@ -61,9 +60,9 @@ describe('Job Detail', () => {
   it('duplicates a room', async () => {
     await openJobDetail();
 
-    await press('More');
-    await press('Duplicate a room');
-    await press(/^Living room/);
+    await pressControl('More');
+    await pressControl('Duplicate a room');
+    await pressControl(/^Living room/);
 
     expect(screen.getByLabelText('Volume 40.0 m³')).toBeOnTheScreen();
   });
@@ -71,8 +70,8 @@ describe('Job Detail', () => {
   it('duplicates a job as a draft', async () => {
     const app = await openJobDetail({ status: 'done' });
 
-    await press('More');
-    await press('Duplicate job');
+    await pressControl('More');
+    await pressControl('Duplicate job');
 
     expect(await readStoredJobs(app.repository)).toMatchObject([
       { status: 'draft' },
@@ -84,8 +83,8 @@ describe('Job Detail', () => {
     const app = await renderApp({ jobs: [buildJob(), buildJob({ customerName: 'Okafor' })] });
     await openJob();
 
-    await press('More');
-    await press('Duplicate job');
+    await pressControl('More');
+    await pressControl('Duplicate job');
 
     expect(screen.getByText('Roomtally Pro')).toBeOnTheScreen();
     expect(await app.repository.listJobIds()).toHaveLength(2);
@@ -98,7 +97,7 @@ describe('Job Detail', () => {
   ])('opens the phone’s own app for %s', async (name, expectedUrl) => {
     const app = await openJobDetail({ phone: '07700 900123', email: 'lena@example.com' });
 
-    await press(name);
+    await pressControl(name);
 
     expect(app.links.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
@@ -107,7 +106,7 @@ describe('Job Detail', () => {
     const app = await openJobDetail({ phone: '07700 900123' });
     app.links.openUrl.mockRejectedValue(new Error('No handler'));
 
-    await press('Call');
+    await pressControl('Call');
 
     expect(screen.getByText('No app on this device can make a call')).toBeOnTheScreen();
   });
@@ -117,7 +116,7 @@ describe('review card', () => {
   it('adds the box estimate in one tap', async () => {
     await openJobDetail();
 
-    await press('Add 12 boxes');
+    await pressControl('Add 12 boxes');
 
     expect(screen.getByLabelText('Pieces 32')).toBeOnTheScreen();
   });
@@ -125,7 +124,7 @@ describe('review card', () => {
   it('adds the saved charge for a weekend move in one tap', async () => {
     await openJobDetail({ moveDate: '2027-02-06' });
 
-    await press('Add charge');
+    await pressControl('Add charge');
 
     expect(screen.getByLabelText('Weekend, 1 × €150.00, €150.00')).toBeOnTheScreen();
   });
@@ -134,7 +133,7 @@ describe('review card', () => {
     await openJobDetail();
     expect(screen.getByText('Living room has no boxes')).toBeOnTheScreen();
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.queryByText('Living room has no boxes')).toBeNull();
     expect(screen.getByText('No loft, garage or garden')).toBeOnTheScreen();
@@ -145,10 +144,10 @@ describe('charges and discount', () => {
   it('prices a saved charge and a discount', async () => {
     await openJobDetail();
 
-    await press(/^Charges and discount/);
-    await press('Piano');
+    await pressControl(/^Charges and discount/);
+    await pressControl('Piano');
     await typeText('Discount', '10');
-    await press(/^Done/);
+    await pressControl(/^Done/);
 
     expect(screen.getByLabelText('Total €855.00')).toBeOnTheScreen();
   });
@@ -156,9 +155,9 @@ describe('charges and discount', () => {
   it('raises the quantity when a saved charge is added again', async () => {
     await openJobDetail();
 
-    await press(/^Charges and discount/);
-    await press('Piano');
-    await press('Piano');
+    await pressControl(/^Charges and discount/);
+    await pressControl('Piano');
+    await pressControl('Piano');
 
     expect(screen.getByLabelText('Quantity of Piano')).toHaveDisplayValue('2');
   });
@@ -168,8 +167,8 @@ describe('charges and discount', () => {
       extraCharges: [{ id: 'piano', label: 'Piano', qty: 1, unitPrice: 350 }],
     });
 
-    await press(/^Charges and discount/);
-    await press('Remove Piano');
+    await pressControl(/^Charges and discount/);
+    await pressControl('Remove Piano');
 
     expect(screen.getByRole('button', { name: 'Done · €600.00' })).toBeOnTheScreen();
   });
@@ -197,7 +196,7 @@ describe('outdated quote', () => {
   it('needs a confirmation before it updates an accepted job', async () => {
     const app = await openJobAfterRateIncrease('accepted');
 
-    await press('Update quote');
+    await pressControl('Update quote');
 
     expect(screen.getByText('Update the quote?')).toBeOnTheScreen();
     expect(app.repository.snapshots.size).toBe(1);
@@ -206,7 +205,7 @@ describe('outdated quote', () => {
   it('needs a confirmation before it updates a signed quote that was not marked accepted', async () => {
     await openJobAfterRateIncrease('quoted', TEST_NOW);
 
-    await press('Quote');
+    await pressControl('Quote');
 
     expect(screen.getByText(/^The customer has signed this quote/)).toBeOnTheScreen();
   });
@@ -214,8 +213,8 @@ describe('outdated quote', () => {
   it('adds a revision and leaves an accepted status unchanged', async () => {
     const app = await openJobAfterRateIncrease('accepted');
 
-    await press('Update quote');
-    await press('Update quote');
+    await pressControl('Update quote');
+    await pressControl('Update quote');
 
     expect(await readStoredJobs(app.repository)).toMatchObject([
       { status: 'accepted', quotes: [{ total: 600 }, { total: 1000, revision: 2 }] },

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, buildRateCard, buildSettings } from '../builders';
-import { readStoredJobs } from '../support/readStoredJobs';
-import { leaveField, openJob, press, renderApp, typeText } from '../support/renderApp';
+import { buildJob, buildRateCard, buildSettings } from '@/test/builders';
+import { readStoredJobs } from '@/test/support/readStoredJobs';
+import { leaveField, openJob, pressControl, renderApp, typeText } from '@/test/support/renderApp';
 
 async function openEditor(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ jobs: [buildJob({ distanceKm: 25 })], ...options });
   await openJob();
-  await press('Edit job');
+  await pressControl('Edit job');
   return async () => (await readStoredJobs(app.repository))[0];
 }
 
@@ -36,7 +36,7 @@ describe('Job Editor', () => {
   ])('saves a press of %s', async (name, role, expected) => {
     const readJob = await openEditor();
 
-    await press(name, role);
+    await pressControl(name, role);
 
     expect(await readJob()).toMatchObject(expected);
   });
@@ -94,8 +94,8 @@ describe('Job Editor', () => {
   it('sets the date that the inline picker already shows', async () => {
     const readJob = await openEditor();
 
-    await press(/^Move date/);
-    await press('Set date');
+    await pressControl(/^Move date/);
+    await pressControl('Set date');
 
     expect(await readJob()).toMatchObject({ moveDate: '2027-01-11' });
   });
@@ -103,7 +103,7 @@ describe('Job Editor', () => {
   it('clears the move date', async () => {
     const readJob = await openEditor({ jobs: [buildJob({ moveDate: '2027-03-31' })] });
 
-    await press('Clear move date');
+    await pressControl('Clear move date');
 
     expect(await readJob()).toMatchObject({ moveDate: null });
   });
@@ -112,8 +112,8 @@ describe('Job Editor', () => {
     const weekendCard = buildRateCard({ id: 'weekend', name: 'Weekend', isDefault: false });
     const readJob = await openEditor({ rateCards: [buildRateCard(), weekendCard] });
 
-    await press(/^Rate card/);
-    await press(/^Weekend/, 'radio');
+    await pressControl(/^Rate card/);
+    await pressControl(/^Weekend/, 'radio');
 
     expect(await readJob()).toMatchObject({ rateCardId: 'weekend' });
   });

@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildItem, buildJob, buildRateCard, buildRoom } from '../builders';
-import { buildIssuedQuote } from '../builders/quotes';
-import { flushUpdates, press, pressButtonTwice, renderApp, typeText } from '../support/renderApp';
+import { buildItem, buildJob, buildRateCard, buildRoom } from '@/test/builders';
+import { buildIssuedQuote } from '@/test/builders/quotes';
+import {
+  flushUpdates,
+  pressControl,
+  pressButtonTwice,
+  renderApp,
+  typeText,
+} from '@/test/support/renderApp';
 
 const ROOMS = [buildRoom({ items: [buildItem({ qty: 20 })] })];
 
@@ -76,7 +82,7 @@ describe('search and filter', () => {
   it('filters by status', async () => {
     await renderApp({ jobs });
 
-    await press('Draft', 'radio');
+    await pressControl('Draft', 'radio');
 
     expect(queryCard('Lena Hartmann')).toBeOnTheScreen();
     expect(queryCard('Tomás Rivera')).toBeNull();
@@ -96,7 +102,7 @@ describe('delete', () => {
     const app = await renderApp({ jobs: [buildJob()] });
 
     await pressSwipeAction();
-    await press('Delete job');
+    await pressControl('Delete job');
 
     expect(await app.repository.listJobIds()).toEqual([]);
   });
@@ -105,7 +111,7 @@ describe('delete', () => {
     const app = await renderApp({ jobs: [buildJob()] });
 
     await pressSwipeAction();
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await app.repository.listJobIds()).toHaveLength(1);
   });
@@ -115,8 +121,8 @@ describe('New job', () => {
   it('discards a job that is left with nothing entered', async () => {
     const app = await renderApp();
 
-    await press('New job');
-    await press('Back');
+    await pressControl('New job');
+    await pressControl('Back');
 
     expect(screen.getByText(/No jobs yet/)).toBeOnTheScreen();
     expect(await app.repository.listJobIds()).toEqual([]);
@@ -126,7 +132,7 @@ describe('New job', () => {
     await renderApp();
 
     await pressButtonTwice('New job');
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText(/No jobs yet/)).toBeOnTheScreen();
   });
@@ -150,7 +156,7 @@ describe('unreadable data', () => {
   it('exports the stored text of an unreadable job', async () => {
     const { files } = await launchWithUnreadableJob();
 
-    await press('Export for support');
+    await pressControl('Export for support');
 
     expect(files.texts.get(files.sharedFiles[0]!.uri)).toContain('{"schemaVersion":1,"da');
   });
@@ -160,9 +166,9 @@ describe('unreadable data', () => {
     app.repository.tables.set('settings', 'damaged');
     await app.restartApp();
 
-    await press('Reset');
+    await pressControl('Reset');
     expect(app.repository.tables.get('settings')).toBe('damaged');
-    await press('Reset settings');
+    await pressControl('Reset settings');
 
     expect(await app.repository.readTable('settings')).toMatchObject({ status: 'found' });
   });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRateCard, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '../builders';
-import { buildIssuedQuote, buildJobOfVolume, LOGO_BASE64 } from '../builders/quotes';
-import { openQuote } from '../support/openQuote';
-import { readHtmlText } from '../support/readHtmlText';
-import { openJob, press, pressButtonTwice, renderApp } from '../support/renderApp';
-import type { StoredData } from '../support/seedRepository';
+import { buildRateCard, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '@/test/builders';
+import { buildIssuedQuote, buildJobOfVolume, LOGO_BASE64 } from '@/test/builders/quotes';
+import { openQuote } from '@/test/support/openQuote';
+import { readHtmlText } from '@/test/support/readHtmlText';
+import { openJob, pressControl, pressButtonTwice, renderApp } from '@/test/support/renderApp';
+import type { StoredData } from '@/test/support/seedRepository';
 
 const { job: QUOTED_JOB, snapshot: SNAPSHOT } = buildIssuedQuote(buildJobOfVolume(20));
 
@@ -41,7 +41,7 @@ describe('Quote Preview', () => {
     app.files.isSharingAvailable = false;
     await openQuote();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
     expect(screen.getByText('Saved Quote-0001.pdf')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ describe('Quote Preview', () => {
     jest.spyOn(app.files, 'saveFile').mockRejectedValue(new Error('Directory is read-only'));
     await openQuote();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Could not save the file, try again')).toBeOnTheScreen();
   });
@@ -62,7 +62,7 @@ describe('Quote Preview', () => {
     jest.spyOn(app.files, 'renderPdf').mockReturnValue(new Promise(() => {}));
     await openJob();
 
-    await press('Quote');
+    await pressControl('Quote');
 
     for (const name of ['Save', 'Share', 'Sign quote']) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
@@ -73,9 +73,9 @@ describe('Quote Preview', () => {
     const app = await renderDraftJob();
     jest.spyOn(app.files, 'renderPdf').mockRejectedValueOnce(new Error('Render timed out'));
     await openJob();
-    await press('Quote');
+    await pressControl('Quote');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByLabelText('PDF pages')).toBeOnTheScreen();
     expect(app.files.renderRequests).toMatchObject([{ fileName: 'Quote-0001.pdf' }]);
@@ -99,7 +99,7 @@ describe('Quote Preview', () => {
     });
     await openJob();
 
-    await press('View quote');
+    await pressControl('View quote');
 
     expect(app.files.renderRequests).toMatchObject([{ paperSize: 'a4' }]);
     expect(readHtmlText(app.files.getLastRenderedHtml())).toContain('20.0 m³ Total €600.00');
@@ -122,7 +122,7 @@ describe('Quote Preview', () => {
     app.clock.now = new Date('2027-03-01T10:00');
     await openJob();
 
-    await press('View quote');
+    await pressControl('View quote');
 
     expect(screen.getByText('Expired 10 Feb 2027')).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('Quote Preview', () => {
     await renderQuotedJob({ snapshots: [] });
     await openJob();
 
-    await press('View quote');
+    await pressControl('View quote');
 
     expect(screen.getByText(/^This quote could not be read/)).toBeOnTheScreen();
   });
@@ -150,9 +150,9 @@ describe('an earlier revision', () => {
   async function openFirstOfTwoRevisions() {
     const app = await renderQuotedJob({ rateCards: [buildRateCard({ pricePerM3: 50 })] });
     await openJob();
-    await press('Update quote');
-    await press('Back');
-    await press(/^Quote 0007(?!-)/);
+    await pressControl('Update quote');
+    await pressControl('Back');
+    await pressControl(/^Quote 0007(?!-)/);
     return app;
   }
 
@@ -172,8 +172,8 @@ describe('an earlier revision', () => {
   it('navigates to the latest revision', async () => {
     const app = await openFirstOfTwoRevisions();
 
-    await press('View latest');
-    await press('Share');
+    await pressControl('View latest');
+    await pressControl('Share');
 
     expect(app.files.sharedFiles).toMatchObject([{ name: 'Quote-0007-r2.pdf' }]);
   });
@@ -184,8 +184,8 @@ describe('Document Preview', () => {
     const app = await renderDraftJob();
     await openJob();
 
-    await press(/^Storage unit/);
-    await press('Share');
+    await pressControl(/^Storage unit/);
+    await pressControl('Share');
 
     expect(app.files.sharedFiles).toMatchObject([{ name: 'Storage-inventory-2027-01-11.pdf' }]);
     expect(app.repository.snapshots.size).toBe(0);
@@ -194,11 +194,11 @@ describe('Document Preview', () => {
   it('names the crew sheet by the move date', async () => {
     const app = await renderDraftJob({ jobs: [buildJobOfVolume(2, { moveDate: '2027-03-31' })] });
     await openJob();
-    await press('Checklist');
-    await press('More');
+    await pressControl('Checklist');
+    await pressControl('More');
 
-    await press(/crew sheet/i);
-    await press('Share');
+    await pressControl(/crew sheet/i);
+    await pressControl('Share');
 
     expect(app.files.sharedFiles).toMatchObject([{ name: 'Crew-sheet-2027-03-31.pdf' }]);
   });

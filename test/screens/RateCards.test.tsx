@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '../builders';
-import { readStoredTable } from '../support/readStoredTable';
-import { leaveField, press, pressButtonTwice, renderApp, typeText } from '../support/renderApp';
-import type { StoredData } from '../support/seedRepository';
+import { buildJob, buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { readStoredTable } from '@/test/support/readStoredTable';
+import {
+  leaveField,
+  pressControl,
+  pressButtonTwice,
+  renderApp,
+  typeText,
+} from '@/test/support/renderApp';
+import type { StoredData } from '@/test/support/seedRepository';
 
 const STANDARD = buildRateCard();
 const WEEKEND = buildRateCard({ id: 'weekend', name: 'Weekend', isDefault: false, pricePerM3: 45 });
@@ -11,15 +17,15 @@ const PRO_DATA = { rateCards: [STANDARD, WEEKEND], entitlement: LIFETIME_ENTITLE
 
 async function openRateCards(data: StoredData = {}) {
   const app = await renderApp(data);
-  await press('Settings');
-  await press(/^Rate cards/);
+  await pressControl('Settings');
+  await pressControl(/^Rate cards/);
   return () => readStoredTable(app, 'rateCards');
 }
 
 describe('editor', () => {
   it('updates the example price as a rate changes', async () => {
     await openRateCards({ rateCards: [STANDARD] });
-    await press(/^Standard/);
+    await pressControl(/^Standard/);
 
     await typeText('Price per m³', '35');
     await typeText('Tax rate', '20');
@@ -32,7 +38,7 @@ describe('editor', () => {
       rateCards: [STANDARD],
       settings: buildSettings({ unitSystem: 'imperial' }),
     });
-    await press(/^Standard/);
+    await pressControl(/^Standard/);
 
     await typeText('Price per cu ft', '4.50');
 
@@ -41,12 +47,12 @@ describe('editor', () => {
 
   it('changes no stored rate when a card is viewed in other units', async () => {
     const readCards = await openRateCards({ rateCards: [STANDARD] });
-    await press('Back');
-    await press(/^Units/);
-    await press(/^Imperial/, 'radio');
+    await pressControl('Back');
+    await pressControl(/^Units/);
+    await pressControl(/^Imperial/, 'radio');
 
-    await press(/^Rate cards/);
-    await press(/^Standard/);
+    await pressControl(/^Rate cards/);
+    await pressControl(/^Standard/);
     await leaveField('Price per cu ft');
 
     expect(screen.getByLabelText('Price per cu ft')).toHaveDisplayValue('0.8495');
@@ -55,7 +61,7 @@ describe('editor', () => {
 
   it('keeps the stored rate when the text is not a number', async () => {
     const readCards = await openRateCards({ rateCards: [STANDARD] });
-    await press(/^Standard/);
+    await pressControl(/^Standard/);
 
     await typeText('Price per m³', '12');
     await typeText('Price per m³', '12abc');
@@ -66,11 +72,11 @@ describe('editor', () => {
 
   it.each([
     ['a rate is edited', false, () => typeText('Minimum charge', '300')],
-    ['the rates are confirmed', false, () => press('Keep these rates')],
+    ['the rates are confirmed', false, () => pressControl('Keep these rates')],
     ['only the name is edited', true, () => typeText('Card name', 'Local')],
   ])('after %s, isExample is %s', async (_action, isExample, editCard) => {
     const readCards = await openRateCards();
-    await press('Example rates');
+    await pressControl('Example rates');
 
     await editCard();
 
@@ -82,7 +88,7 @@ describe('with Pro', () => {
   it('adds a card and opens its editor', async () => {
     const readCards = await openRateCards(PRO_DATA);
 
-    await press('Add rate card');
+    await pressControl('Add rate card');
     await typeText('Card name', 'Office');
 
     expect((await readCards()).map(({ name }) => name)).toEqual(['Standard', 'Weekend', 'Office']);
@@ -99,8 +105,8 @@ describe('with Pro', () => {
   it('duplicates a card and opens the copy', async () => {
     await openRateCards(PRO_DATA);
 
-    await press('More for Weekend');
-    await press(/^Duplicate/);
+    await pressControl('More for Weekend');
+    await pressControl(/^Duplicate/);
 
     expect(screen.getByLabelText('Card name')).toHaveDisplayValue('Weekend copy');
   });
@@ -108,8 +114,8 @@ describe('with Pro', () => {
   it('changes the default card', async () => {
     const readCards = await openRateCards(PRO_DATA);
 
-    await press('More for Weekend');
-    await press(/^Make default/);
+    await pressControl('More for Weekend');
+    await pressControl(/^Make default/);
 
     expect(await readCards()).toMatchObject([{ isDefault: false }, { isDefault: true }]);
   });
@@ -118,18 +124,18 @@ describe('with Pro', () => {
     const jobs = ['weekend', 'weekend', 'standard'].map((rateCardId) => buildJob({ rateCardId }));
     const readCards = await openRateCards({ ...PRO_DATA, jobs });
 
-    await press('More for Weekend');
-    await press(/^Delete/);
+    await pressControl('More for Weekend');
+    await pressControl(/^Delete/);
     expect(screen.getByText(/^2 jobs use this card and will move to “Standard”/)).toBeOnTheScreen();
 
-    await press('Delete rate card');
+    await pressControl('Delete rate card');
     expect(await readCards()).toMatchObject([{ id: 'standard' }]);
   });
 
   it('offers no Delete for the default card', async () => {
     await openRateCards(PRO_DATA);
 
-    await press('More for Standard');
+    await pressControl('More for Standard');
 
     expect(screen.getByRole('button', { name: /^Duplicate/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
@@ -140,7 +146,7 @@ describe('without Pro', () => {
   it('navigates to Upgrade instead of adding a card', async () => {
     const readCards = await openRateCards({ rateCards: [STANDARD] });
 
-    await press('Add rate card');
+    await pressControl('Add rate card');
 
     expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
     expect(await readCards()).toEqual([STANDARD]);
@@ -156,7 +162,7 @@ describe('without Pro', () => {
       },
     });
 
-    await press(/^Weekend/);
+    await pressControl(/^Weekend/);
 
     expect(screen.getByLabelText('Price per m³')).toHaveProp('editable', false);
   });

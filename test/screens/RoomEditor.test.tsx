@@ -6,7 +6,7 @@ import {
   flushUpdates,
   leaveField,
   openJob,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from '@/test/support/renderApp';
@@ -30,7 +30,7 @@ describe('Room Editor', () => {
   it('excludes a switched-off item from the total', async () => {
     await renderRoom({ items: ITEMS });
 
-    await press('Moving Desk', 'switch');
+    await pressControl('Moving Desk', 'switch');
 
     expectRoomTotal('1.00 m³');
   });
@@ -45,7 +45,7 @@ describe('Room Editor', () => {
         .map((row) => row.props.onAccessibilityAction);
     const previousHandlers = getRowHandlers();
 
-    await press('Moving Item 3', 'switch');
+    await pressControl('Moving Item 3', 'switch');
 
     expect(getRowHandlers().filter((handler) => !previousHandlers.includes(handler))).toHaveLength(
       1,
@@ -57,7 +57,7 @@ describe('Room Editor', () => {
     await runRowAction(/^Desk/, 'delete');
     expectRoomTotal('1.00 m³');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expectRoomTotal('2.00 m³');
   });
@@ -74,7 +74,7 @@ describe('Room Editor', () => {
     await renderRoom();
 
     await typeText('Small box', '10');
-    await press('Increase Large box');
+    await pressControl('Increase Large box');
 
     expectRoomTotal('0.51 m³');
   });
@@ -103,7 +103,7 @@ describe('a box count that is being typed', () => {
     await renderRoom({ boxesMedium: 2 });
     await typeText('Medium box', '0');
 
-    await press('Add 12 boxes');
+    await pressControl('Add 12 boxes');
 
     expect(screen.getByLabelText('Medium box')).toHaveDisplayValue('6');
   });
@@ -123,7 +123,7 @@ describe('a scanned room', () => {
   it('switches a piece beside the plan', async () => {
     const { readStoredItems } = await renderRoom(buildScannedRoom());
 
-    await press(/^On the plan: Toilet/);
+    await pressControl(/^On the plan: Toilet/);
     fireEvent.press(screen.getAllByRole('switch')[0]!);
 
     expect(await readStoredItems()).toContainEqual(
@@ -134,7 +134,7 @@ describe('a scanned room', () => {
   it('selects the row of a tapped piece', async () => {
     await renderRoom(buildScannedRoom());
 
-    await press('On the plan: Armchair');
+    await pressControl('On the plan: Armchair');
 
     expect(screen.getByRole('button', { name: /^Armchair/, selected: true })).toBeOnTheScreen();
   });
@@ -144,7 +144,7 @@ describe('a scanned room', () => {
     expect(screen.getByText('1 to check')).toBeOnTheScreen();
     expect(screen.getByText('Check this')).toBeOnTheScreen();
 
-    await press('Confirm Armchair');
+    await pressControl('Confirm Armchair');
 
     expect(screen.queryByText('Check this')).toBeNull();
   });
@@ -160,15 +160,15 @@ describe('the step after a scan', () => {
   async function finishScan() {
     await renderApp({ jobs: [buildJob()] });
     await openJob();
-    await press('Add room');
-    await press('Scan');
-    await press('Finish');
+    await pressControl('Add room');
+    await pressControl('Scan');
+    await pressControl('Finish');
   }
 
   it('adds the box estimate with one tap', async () => {
     await finishScan();
 
-    await press('Add Boxes');
+    await pressControl('Add Boxes');
 
     expect(screen.getByRole('button', { name: 'Add Boxes, 13 added' })).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('the step after a scan', () => {
     await finishScan();
     expect(screen.getByRole('button', { name: 'Add Floor lamp' })).toBeOnTheScreen();
 
-    await press('Hide');
+    await pressControl('Hide');
 
     expect(screen.queryByRole('button', { name: 'Add Floor lamp' })).toBeNull();
   });
@@ -186,7 +186,7 @@ describe('the step after a scan', () => {
 describe('Room details', () => {
   async function renderDetails(...args: Parameters<typeof renderRoom>) {
     const app = await renderRoom(...args);
-    await press('Edit room');
+    await pressControl('Edit room');
     return app;
   }
 
@@ -195,7 +195,7 @@ describe('Room details', () => {
 
     await typeText('Floor area', '18,5');
     await typeText('Ceiling height', '2.4');
-    await press('Done');
+    await pressControl('Done');
 
     expect(screen.getByText(/18\.5 m² · ceiling 2\.4 m/)).toBeOnTheScreen();
   });
@@ -213,7 +213,7 @@ describe('Room details', () => {
   it('opens the copy of a duplicated room', async () => {
     await renderDetails();
 
-    await press('Duplicate room');
+    await pressControl('Duplicate room');
 
     expect(screen.getByRole('heading', { name: 'Living room 2' })).toBeOnTheScreen();
   });
@@ -221,8 +221,8 @@ describe('Room details', () => {
   it('returns to the job after a deletion, and offers Undo', async () => {
     await renderDetails();
 
-    await press('Delete room');
-    await press('Undo');
+    await pressControl('Delete room');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: /^Living room/ })).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import {
   advanceTime,
   changeAppState,
   flushUpdates,
-  press,
+  pressControl,
   pressButtonTwice,
 } from '@/test/support/renderApp';
 import {
@@ -42,7 +42,7 @@ describe('scanning', () => {
 
   it('saves the room with its measurements on Finish', async () => {
     const app = await renderScan();
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(await app.readRooms()).toMatchObject([
       {
@@ -58,14 +58,14 @@ describe('scanning', () => {
   it('signals a saved scan with a haptic', async () => {
     const app = await renderScan();
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(app.haptics.signalSuccess).toHaveBeenCalledTimes(1);
   });
 
   it('gives the items new ids, which the plan refers to', async () => {
     const app = await renderScan();
-    await press('Finish');
+    await pressControl('Finish');
 
     const [room] = await app.readRooms();
     const itemIds = new Set(room?.items.map((item) => item.id));
@@ -84,7 +84,7 @@ describe('scanning', () => {
   it('stops the scanner and saves nothing on Cancel', async () => {
     const app = await renderScan();
     const cancel = jest.spyOn(app.roomScanner, 'cancel');
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(cancel).toHaveBeenCalledTimes(1);
     expect(await app.readRooms()).toEqual([]);
@@ -112,8 +112,8 @@ describe('scanning', () => {
       .spyOn(app.roomScanner, 'finish')
       .mockReturnValue(new Promise((resolve) => setTimeout(resolve, 3000, capturedRoom)));
 
-    await press('Finish');
-    await press('Cancel');
+    await pressControl('Finish');
+    await pressControl('Cancel');
     await advanceTime(3000);
 
     expect(await app.readRooms()).toEqual([]);
@@ -124,7 +124,7 @@ describe('scanning', () => {
     const releaseLock = wakeLock.acquire.mock.results[0]?.value;
     expect(releaseLock).not.toHaveBeenCalled();
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(releaseLock).toHaveBeenCalledTimes(1);
   });
@@ -148,7 +148,7 @@ describe('camera permission', () => {
 
   it('adds a manual room from the denied state', async () => {
     const app = await renderWithPermission('denied');
-    await press('Manual');
+    await pressControl('Manual');
 
     expect(await app.readRooms()).toMatchObject([{ type: 'livingRoom', source: 'manual' }]);
   });

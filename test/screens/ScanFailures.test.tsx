@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { ScannerScenario } from '@/dev/scanner/scannerScenario';
 import { buildJob, buildRoom } from '@/test/builders';
-import { advanceTime, press } from '@/test/support/renderApp';
+import { advanceTime, pressControl } from '@/test/support/renderApp';
 import { renderJob, renderScan, REPLAY_DURATION_MS, startScan } from '@/test/support/scanFlow';
 import { JOB_LIMITS } from '@/types/limits';
 
@@ -21,7 +21,7 @@ describe('incidents', () => {
     await advanceTime(INCIDENT_DELAY_MS);
     expect(screen.getByText(title)).toBeOnTheScreen();
 
-    await press('Keep partial');
+    await pressControl('Keep partial');
 
     expect(await app.readRooms()).toMatchObject([{ source: 'scan', isPartialScan: true }]);
   });
@@ -45,7 +45,7 @@ describe('incidents', () => {
     await advanceTime(INCIDENT_DELAY_MS);
     const start = jest.spyOn(app.roomScanner, 'start');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(start).toHaveBeenCalledTimes(1);
     expect(screen.getByLabelText('Walls: 0')).toBeOnTheScreen();
@@ -75,10 +75,10 @@ describe('incidents', () => {
   ])('for %j shows "%s" and navigates to Manual', async (scanner, title) => {
     const app = await renderScan(scanner);
     await advanceTime(INCIDENT_DELAY_MS);
-    await press('Finish');
+    await pressControl('Finish');
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 
-    await press('Manual');
+    await pressControl('Manual');
 
     expect(await app.readRooms()).toMatchObject([{ source: 'manual' }]);
   });
@@ -91,7 +91,7 @@ describe('a job at its room limit', () => {
     );
     const app = await renderJob({}, buildJob({ rooms }));
     await startScan();
-    await press('Finish');
+    await pressControl('Finish');
     return app;
   }
 
@@ -104,9 +104,9 @@ describe('a job at its room limit', () => {
   it('leaves only after the user confirms discarding the scan', async () => {
     await finishScanInFullJob();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(screen.getByText('Discard this scan?')).toBeOnTheScreen();
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.queryByText('This job is full')).toBeNull();
   });
@@ -114,12 +114,12 @@ describe('a job at its room limit', () => {
   it('saves the scan once a room has been deleted', async () => {
     const app = await finishScanInFullJob();
 
-    await press('Open job');
-    await press(/^Unit 0/);
-    await press('Edit room');
-    await press('Delete room');
-    await press('Back');
-    await press('Save scan');
+    await pressControl('Open job');
+    await pressControl(/^Unit 0/);
+    await pressControl('Edit room');
+    await pressControl('Delete room');
+    await pressControl('Back');
+    await pressControl('Save scan');
 
     expect((await app.readRooms()).at(-1)).toMatchObject({ source: 'scan' });
     expect(screen.queryByText('This job is full')).toBeNull();

@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_BOX_SIZES, EXAMPLE_RATE_CARD } from '@/data/defaults';
+import { buildJob, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '@/test/builders';
+import { readStoredTable } from '@/test/support/readStoredTable';
+import { leaveField, pressControl, renderApp, typeText } from '@/test/support/renderApp';
+import type { StoredData } from '@/test/support/seedRepository';
 import type { Settings } from '@/types/settings';
-
-import { buildJob, buildSettings, LIFETIME_ENTITLEMENT, TEST_NOW } from '../builders';
-import { readStoredTable } from '../support/readStoredTable';
-import { leaveField, press, renderApp, typeText } from '../support/renderApp';
-import type { StoredData } from '../support/seedRepository';
 
 async function openSettings(rowName: RegExp | null, data: StoredData = {}) {
   const app = await renderApp(data);
-  await press('Settings');
-  if (rowName) await press(rowName);
+  await pressControl('Settings');
+  if (rowName) await pressControl(rowName);
   return { ...app, readSettings: (): Promise<Settings> => readStoredTable(app, 'settings') };
 }
 
@@ -31,7 +30,7 @@ describe('Settings', () => {
   it('shows box volumes in the chosen units', async () => {
     await openSettings(/^Units/);
 
-    await press(/^Imperial/, 'radio');
+    await pressControl(/^Imperial/, 'radio');
 
     expect(screen.getByText('1.4 cu ft · 2.5 cu ft · 3.9 cu ft')).toBeOnTheScreen();
   });
@@ -49,7 +48,7 @@ describe('company', () => {
     await openSettings(/^Company/);
 
     await typeText('Company name', 'Harbour Removals');
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByRole('button', { name: /^Company/ })).toHaveTextContent(/Harbour Removals/);
   });
 
@@ -67,7 +66,7 @@ describe('company', () => {
     const app = await openSettings(/^Company/, { entitlement: LIFETIME_ENTITLEMENT });
     app.logoPicker.pickLogo.mockResolvedValue('bG9nbw==');
 
-    await press('Add logo');
+    await pressControl('Add logo');
 
     expect(screen.getByLabelText('Your logo')).toHaveProp('source', {
       uri: 'data:image/png;base64,bG9nbw==',
@@ -77,7 +76,7 @@ describe('company', () => {
   it('navigates to Upgrade instead of the picker without Pro', async () => {
     const app = await openSettings(/^Company/);
 
-    await press('Add logo');
+    await pressControl('Add logo');
 
     expect(screen.getByRole('heading', { name: 'Roomtally Pro' })).toBeOnTheScreen();
     expect(app.logoPicker.pickLogo).not.toHaveBeenCalled();
@@ -88,8 +87,8 @@ describe('company', () => {
       settings: buildSettings({ logoFileName: 'a.png' }),
     });
 
-    await press('Remove logo');
-    await press('Remove logo');
+    await pressControl('Remove logo');
+    await pressControl('Remove logo');
 
     expect(await app.readSettings()).toMatchObject({ logoFileName: null });
   });
@@ -110,11 +109,11 @@ describe('quotes', () => {
     const app = await openSettings(/^Quotes/);
 
     await typeText('Tax name', 'GST');
-    await press('Fixed price', 'radio');
+    await pressControl('Fixed price', 'radio');
     await typeText('Deposit', '30');
     await typeText('Terms', 'Balance on delivery');
     await typeText('Footer note', 'Thank you');
-    await press('US Letter', 'radio');
+    await pressControl('US Letter', 'radio');
 
     expect(await app.readSettings()).toMatchObject({
       taxName: 'GST',
@@ -138,19 +137,19 @@ describe('quotes', () => {
 describe('next quote number', () => {
   async function typeQuoteNumber(text: string) {
     const app = await openSettings(/^Quotes/, { lastQuoteNumber: 56 });
-    await press(/^Next quote number/);
+    await pressControl(/^Next quote number/);
     await typeText('Next quote number', text);
     return app;
   }
 
   it('stores only the confirmed number, not a typo before it', async () => {
     const app = await typeQuoteNumber('12000');
-    await press('Done');
-    await press('Cancel');
+    await pressControl('Done');
+    await pressControl('Cancel');
 
     await typeText('Next quote number', '1200');
-    await press('Done');
-    await press('Raise number');
+    await pressControl('Done');
+    await pressControl('Raise number');
 
     expect(await app.readSettings()).toMatchObject({ nextQuoteNumber: 1200 });
   });
@@ -159,7 +158,7 @@ describe('next quote number', () => {
     const app = await typeQuoteNumber('56');
     expect(screen.getByRole('alert')).toHaveTextContent(/from 57 to/);
 
-    await press('Done');
+    await pressControl('Done');
 
     expect(await app.readSettings()).toMatchObject({ nextQuoteNumber: 57 });
   });
@@ -170,7 +169,7 @@ describe('currency', () => {
     await openSettings(/^Currency/);
 
     await typeText('Search currencies', 'sterling');
-    await press(/^Pound Sterling/, 'radio');
+    await pressControl(/^Pound Sterling/, 'radio');
 
     expect(screen.getByText('Example rates · £40.00 per m³')).toBeOnTheScreen();
   });
@@ -197,7 +196,7 @@ describe('box volumes', () => {
     await openSettings(/^Box volumes/);
     await typeText('Small box', '0.05');
 
-    await press('Use standard volumes');
+    await pressControl('Use standard volumes');
 
     expect(screen.getByLabelText('Small box')).toHaveDisplayValue('0.04');
   });

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSettings } from '@/test/builders';
+import { readStoredTable } from '@/test/support/readStoredTable';
+import { leaveField, pressControl, renderApp, typeText } from '@/test/support/renderApp';
 import { SETTINGS_LIMITS } from '@/types/limits';
 import type { Settings } from '@/types/settings';
-
-import { buildSettings } from '../builders';
-import { readStoredTable } from '../support/readStoredTable';
-import { leaveField, press, renderApp, typeText } from '../support/renderApp';
 
 const VAN = { id: 'van', name: 'Blue van', grossVolumeM3: 14.5, payloadKg: 1200 };
 const PIANO = { id: 'piano', label: 'Piano', unitPrice: 350 };
@@ -13,8 +12,8 @@ const PIANO = { id: 'piano', label: 'Piano', unitPrice: 350 };
 async function openList(rowName: RegExp, overrides: Partial<Settings> = {}) {
   const settings = buildSettings({ vehicles: [VAN], savedCharges: [PIANO], ...overrides });
   const app = await renderApp({ settings });
-  await press('Settings');
-  await press(rowName);
+  await pressControl('Settings');
+  await pressControl(rowName);
   return () => readStoredTable(app, 'settings');
 }
 
@@ -22,11 +21,11 @@ describe('vehicles', () => {
   it('adds a vehicle in imperial units that reads back as typed', async () => {
     await openList(/^Vehicles/, { unitSystem: 'imperial' });
 
-    await press('Add vehicle');
+    await pressControl('Add vehicle');
     await typeText('Vehicle name', 'Box truck');
     await typeText('Load space', '800');
     await typeText('Payload', '4300');
-    await press('Done');
+    await pressControl('Done');
 
     expect(screen.getByRole('button', { name: /^Box truck/ })).toHaveTextContent(
       /800 cu ft · 4,300 lb/,
@@ -36,15 +35,15 @@ describe('vehicles', () => {
   it('adds nothing when a new vehicle is left untouched', async () => {
     const readSettings = await openList(/^Vehicles/);
 
-    await press('Add vehicle');
-    await press('Back');
+    await pressControl('Add vehicle');
+    await pressControl('Back');
 
     expect((await readSettings()).vehicles).toEqual([VAN]);
   });
 
   it('restores a name that was emptied', async () => {
     const readSettings = await openList(/^Vehicles/);
-    await press(/^Blue van/);
+    await pressControl(/^Blue van/);
 
     await typeText('Vehicle name', 'B');
     await typeText('Vehicle name', '');
@@ -55,12 +54,12 @@ describe('vehicles', () => {
 
   it('deletes a vehicle only after a confirmation', async () => {
     const readSettings = await openList(/^Vehicles/);
-    await press(/^Blue van/);
+    await pressControl(/^Blue van/);
 
-    await press('Delete vehicle');
+    await pressControl('Delete vehicle');
     expect((await readSettings()).vehicles).toEqual([VAN]);
 
-    await press('Delete vehicle');
+    await pressControl('Delete vehicle');
     expect(screen.getByText('No vehicles')).toBeOnTheScreen();
   });
 
@@ -71,7 +70,7 @@ describe('vehicles', () => {
     }));
     await openList(/^Vehicles/, { vehicles });
 
-    await press('Add vehicle');
+    await pressControl('Add vehicle');
 
     expect(screen.getByText(/up to 30 vehicles/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Vehicle name')).toBeNull();
@@ -82,7 +81,7 @@ describe('saved charges', () => {
   it('adds a charge', async () => {
     const readSettings = await openList(/^Saved charges/);
 
-    await press('Add saved charge');
+    await pressControl('Add saved charge');
     await typeText('Charge name', 'Safe');
     await typeText('Price each', '120,50');
 
@@ -94,22 +93,22 @@ describe('saved charges', () => {
 
   it('shows an edited price in the list', async () => {
     await openList(/^Saved charges/);
-    await press(/^Piano/);
+    await pressControl(/^Piano/);
 
     await typeText('Price each', '400');
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: /^Piano/ })).toHaveTextContent(/€400.00/);
   });
 
   it('deletes a charge only after a confirmation', async () => {
     const readSettings = await openList(/^Saved charges/);
-    await press(/^Piano/);
+    await pressControl(/^Piano/);
 
-    await press('Delete charge');
+    await pressControl('Delete charge');
     expect((await readSettings()).savedCharges).toEqual([PIANO]);
 
-    await press('Delete charge');
+    await pressControl('Delete charge');
     expect((await readSettings()).savedCharges).toEqual([]);
   });
 
@@ -120,7 +119,7 @@ describe('saved charges', () => {
     }));
     await openList(/^Saved charges/, { savedCharges });
 
-    await press('Add saved charge');
+    await pressControl('Add saved charge');
 
     expect(screen.getByText(/up to 100 saved charges/)).toBeOnTheScreen();
   });

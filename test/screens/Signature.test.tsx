@@ -2,19 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { buildRateCard } from '@/test/builders';
+import { buildJobOfVolume } from '@/test/builders/quotes';
+import { openQuote } from '@/test/support/openQuote';
+import { readHtmlText } from '@/test/support/readHtmlText';
+import { pressControl, renderApp } from '@/test/support/renderApp';
 import type { JobStatus } from '@/types/job';
-
-import { buildRateCard } from '../builders';
-import { buildJobOfVolume } from '../builders/quotes';
-import { openQuote } from '../support/openQuote';
-import { readHtmlText } from '../support/readHtmlText';
-import { press, renderApp } from '../support/renderApp';
 
 async function openSignature(status: JobStatus = 'draft') {
   const job = buildJobOfVolume(20, { status });
   const app = await renderApp({ jobs: [job], rateCards: [buildRateCard()] });
   await openQuote();
-  await press('Sign quote');
+  await pressControl('Sign quote');
   return { ...app, readJob: () => app.repository.readJob(job.id) };
 }
 
@@ -31,7 +30,7 @@ function drawStroke() {
 
 async function drawAndSign() {
   drawStroke();
-  await press('Sign');
+  await pressControl('Sign');
 }
 
 it('names the quote that is signed', async () => {
@@ -50,7 +49,7 @@ it('clears the drawing', async () => {
   await openSignature();
   drawStroke();
 
-  await press('Clear');
+  await pressControl('Clear');
 
   expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
 });
@@ -59,7 +58,7 @@ it('prints the signature and its date on the quote', async () => {
   const app = await openSignature();
 
   await drawAndSign();
-  await press('Not now');
+  await pressControl('Not now');
 
   const html = app.files.getLastRenderedHtml();
   expect(html).toContain('L104.0 4.0');
@@ -73,7 +72,7 @@ it.each([
   const app = await openSignature();
 
   await drawAndSign();
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(await app.readJob()).toMatchObject({ value: { status } });
 });
@@ -93,7 +92,7 @@ it('keeps the drawing for a retry when it cannot be stored', async () => {
   await drawAndSign();
   app.repository.shouldFailWrites = false;
 
-  await press('Sign');
+  await pressControl('Sign');
 
   expect(screen.getByText('Quote signed')).toBeOnTheScreen();
 });
@@ -102,7 +101,7 @@ it('signs nothing when it is closed', async () => {
   const app = await openSignature();
   drawStroke();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(app.repository.signatures.size).toBe(0);
   expect(screen.getByRole('button', { name: 'Sign quote' })).toBeOnTheScreen();

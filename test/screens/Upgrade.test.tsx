@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeBillingState } from '@/dev/FakeBilling';
-import type { Entitlement } from '@/types/billing';
-
-import { buildJob, LIFETIME_ENTITLEMENT, toTimestamp } from '../builders';
-import { buildBilling, buildSubscription } from '../builders/entitlements';
-import { readStoredJobs } from '../support/readStoredJobs';
+import { buildJob, LIFETIME_ENTITLEMENT, toTimestamp } from '@/test/builders';
+import { buildBilling, buildSubscription } from '@/test/builders/entitlements';
+import { readStoredJobs } from '@/test/support/readStoredJobs';
 import {
   advanceTime,
   changeAppState,
   openJob,
-  press,
+  pressControl,
   pressButtonTwice,
   renderApp,
   typeText,
-} from '../support/renderApp';
+} from '@/test/support/renderApp';
+import type { Entitlement } from '@/types/billing';
 
 const LAPSED_SUBSCRIPTION = buildSubscription({ expiresAt: toTimestamp('2027-01-01T10:00') });
 
@@ -25,14 +24,14 @@ function renderAtJobLimit(storeState: Partial<FakeBillingState> = {}, entitlemen
 
 async function openUpgrade(storeState?: Partial<FakeBillingState>, entitlement?: Entitlement) {
   const app = await renderAtJobLimit(storeState, entitlement);
-  await press('New job');
+  await pressControl('New job');
   return app;
 }
 
 async function openUpgradeAsPro(entitlement: Entitlement) {
   await renderAtJobLimit({ entitlement }, entitlement);
-  await press('Settings');
-  await press(/Roomtally Pro/);
+  await pressControl('Settings');
+  await pressControl(/Roomtally Pro/);
 }
 
 describe('offers', () => {
@@ -59,7 +58,7 @@ describe('offers', () => {
     expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
 
     billing.state.outcome = 'succeed';
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
@@ -77,7 +76,7 @@ describe('offers', () => {
   ])('opens the %s page', async (linkName, expectedHeading) => {
     await openUpgrade();
 
-    await press(linkName);
+    await pressControl(linkName);
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
@@ -87,10 +86,10 @@ describe('purchase', () => {
   it('allows a third job after a purchase', async () => {
     await openUpgrade();
 
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen();
-    await press('Done');
-    await press('New job');
+    await pressControl('Done');
+    await pressControl('New job');
 
     expect(screen.getByLabelText('Customer name')).toBeOnTheScreen();
   });
@@ -101,7 +100,7 @@ describe('purchase', () => {
   ] as const)('stays on Free after %s', async (outcome, expectedMessage) => {
     await openUpgrade({ outcome });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByText(/^You are on Free/)).toBeOnTheScreen();
@@ -110,15 +109,15 @@ describe('purchase', () => {
   it('does not report success for a refused renewal of a lapsed plan', async () => {
     await openUpgrade({ outcome: 'fail' }, LAPSED_SUBSCRIPTION);
 
-    await press(/^Monthly/, 'radio');
-    await press('Continue');
+    await pressControl(/^Monthly/, 'radio');
+    await pressControl('Continue');
 
     expect(screen.getByText('The store declined')).toBeOnTheScreen();
   });
 
   it('replaces the timeout message when the purchase succeeds later', async () => {
     await openUpgrade({ outcome: 'timeOut' });
-    await press('Continue');
+    await pressControl('Continue');
     await advanceTime(10_000);
     expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
 
@@ -140,7 +139,7 @@ describe('purchase', () => {
   it('reports that there is nothing to restore', async () => {
     await openUpgrade();
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
@@ -172,7 +171,7 @@ describe('refresh and lapse', () => {
   it('applies the entitlement of the store at launch', async () => {
     await renderAtJobLimit({ entitlement: LIFETIME_ENTITLEMENT });
 
-    await press('New job');
+    await pressControl('New job');
 
     expect(screen.getByLabelText('Customer name')).toBeOnTheScreen();
   });
@@ -193,7 +192,7 @@ describe('refresh and lapse', () => {
     const { clock } = await renderAtJobLimit({ outcome: 'offline' }, buildSubscription());
     clock.now = new Date(now);
 
-    await press('New job');
+    await pressControl('New job');
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
@@ -208,7 +207,7 @@ describe('refresh and lapse', () => {
     const app = await renderAtJobLimit({ outcome: 'offline' }, LAPSED_SUBSCRIPTION);
 
     await openJob();
-    await press('Edit job');
+    await pressControl('Edit job');
     await typeText('Customer name', 'Lena Okafor');
 
     expect(await readStoredJobs(app.repository)).toMatchObject([

@@ -2,12 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBoxRowId } from '@/domain/inventory/checklistRows';
 import { resizeTicks } from '@/domain/inventory/ticks';
-
-import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '../builders';
-import { buildJobOfVolume } from '../builders/quotes';
-import { readStoredJob } from '../support/readStoredJobs';
-import { readStoredTable } from '../support/readStoredTable';
-import { openJob, press, pressButtonTwice, renderApp, typeText } from '../support/renderApp';
+import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '@/test/builders';
+import { buildJobOfVolume } from '@/test/builders/quotes';
+import { readStoredJob } from '@/test/support/readStoredJobs';
+import { readStoredTable } from '@/test/support/readStoredTable';
+import {
+  openJob,
+  pressControl,
+  pressButtonTwice,
+  renderApp,
+  typeText,
+} from '@/test/support/renderApp';
 
 describe('a count that is typed digit by digit', () => {
   const item = buildItem({ qty: 30 });
@@ -19,7 +24,7 @@ describe('a count that is typed digit by digit', () => {
   async function openRoom() {
     const app = await renderApp({ jobs: [job] });
     await openJob();
-    await press(/^Living room/);
+    await pressControl(/^Living room/);
     return async () => (await readStoredJob(app.repository, job.id)).ticks;
   }
 
@@ -34,7 +39,7 @@ describe('a count that is typed digit by digit', () => {
 
   it('keeps the ticks of the units that an item still has', async () => {
     const readTicks = await openRoom();
-    await press(/^Sofa/);
+    await pressControl(/^Sofa/);
 
     await typeText('Quantity', '2');
     await typeText('Quantity', '20');
@@ -47,11 +52,11 @@ it('does not let Undo restore an emptied job past the free limit', async () => {
   const app = await renderApp({ jobs: [buildJob(), buildJobOfVolume(1, { customerName: '' })] });
   await openJob('Unnamed job');
   fireEvent.press(screen.getByLabelText('Delete Living room', { includeHiddenElements: true }));
-  await press('Back');
-  await press('New job');
+  await pressControl('Back');
+  await pressControl('New job');
   await typeText('Customer name', 'Okafor');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await app.repository.listJobIds()).toHaveLength(2);
 });
@@ -71,7 +76,7 @@ it('opens no preview for a quote whose job cannot be stored', async () => {
   jest.spyOn(app.repository, 'writeJob').mockRejectedValue(new Error('Storage is full'));
   await openJob();
 
-  await press('Quote');
+  await pressControl('Quote');
 
   expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
   expect(app.files.renderRequests).toEqual([]);
@@ -79,9 +84,9 @@ it('opens no preview for a quote whose job cannot be stored', async () => {
 
 it('stores a rate typed as 2,55 as 2.55', async () => {
   const app = await renderApp({ rateCards: [buildRateCard()] });
-  await press('Settings');
-  await press(/^Rate cards/);
-  await press(/^Standard/);
+  await pressControl('Settings');
+  await pressControl(/^Rate cards/);
+  await pressControl(/^Standard/);
 
   await typeText('Price per km', '2,55');
 

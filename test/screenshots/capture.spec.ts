@@ -1,8 +1,8 @@
 import path from 'node:path';
-
 import { expect, test } from '@playwright/test';
 
-import { collectConsoleProblems } from '../e2e/support/preview';
+import { collectConsoleProblems } from '@/test/e2e/support/preview';
+
 import { findControlProblems } from './findControlProblems';
 import { scaleText } from './scaleText';
 import { SCENES } from './scenes';

@@ -10,12 +10,12 @@ import { openJob } from '@/redux/thunks/jobs';
 import { pickBackupFile, planRestore } from '@/redux/thunks/planRestore';
 import { retrySaves } from '@/redux/thunks/saves';
 import { shareJobFile } from '@/redux/thunks/shareJob';
+import { buildPickedFile } from '@/test/builders/backups';
+import { FakeStorage } from '@/test/fakes/FakeStorage';
+import { MemoryFiles } from '@/test/fakes/MemoryFiles';
 import type { Job } from '@/types/job';
 import type { RestoreChoices } from '@/types/restore';
 
-import { buildPickedFile } from '../builders/backups';
-import { FakeStorage } from '../fakes/FakeStorage';
-import { MemoryFiles } from '../fakes/MemoryFiles';
 import { createStoreServices, startStore } from './launchStore';
 import { seedRepository, type StoredData } from './seedRepository';
 

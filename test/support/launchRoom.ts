@@ -1,8 +1,8 @@
 import { selectRoom } from '@/redux/selectors/jobs';
+import { buildJob, buildRoom } from '@/test/builders';
 import type { Job } from '@/types/job';
 import type { Room } from '@/types/room';
 
-import { buildJob, buildRoom } from '../builders';
 import { launchStore } from './launchStore';
 
 /** Starts the real store on one job with one room. */

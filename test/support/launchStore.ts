@@ -3,9 +3,9 @@ import { openJob } from '@/redux/thunks/jobs';
 import { retrySaves } from '@/redux/thunks/saves';
 import { loadApp } from '@/redux/thunks/startup';
 import type { AppStore } from '@/redux/types';
+import { createBaseServices } from '@/test/fakes/createBaseServices';
 import type { Services } from '@/types/services';
 
-import { createBaseServices } from '../fakes/createBaseServices';
 import { seedRepository, type StoredData } from './seedRepository';
 
 /** Returns the services that the store itself uses. They run in Node, without React Native. */

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openJob, press } from './renderApp';
+import { openJob, pressControl } from './renderApp';
 
 /** Opens the first job from Jobs, presses Quote, and waits for the PDF. */
 export async function openQuote() {
   await openJob();
-  await press('Quote');
+  await pressControl('Quote');
   await screen.findByLabelText('PDF pages');
 }

@@ -3,10 +3,10 @@ import { setRateCards } from '@/redux/slices/tables';
 import { editJob } from '@/redux/thunks/editJob';
 import { issueQuote } from '@/redux/thunks/quotes';
 import type { AppStore } from '@/redux/types';
+import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '@/test/builders';
 import type { Item } from '@/types/item';
 import type { Job } from '@/types/job';
 
-import { buildItem, buildJob, buildRateCard, buildRoom, TEST_NOW } from '../builders';
 import { launchStore } from './launchStore';
 
 export const JOB_ID = 'job-1';

@@ -4,9 +4,9 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { createApp } from '@/app/createApp';
 import { createFakeRoomScanner } from '@/dev/scanner/FakeRoomScanner';
 import { DEFAULT_SCANNER_SCENARIO, type ScannerScenario } from '@/dev/scanner/scannerScenario';
+import { createTestServices } from '@/test/fakes/createTestServices';
 import type { Services } from '@/types/services';
 
-import { createTestServices } from '../fakes/createTestServices';
 import { seedRepository, type StoredData } from './seedRepository';
 
 interface RenderOptions<Overrides> extends StoredData {
@@ -55,7 +55,7 @@ export async function advanceTime(durationMs: number) {
 }
 
 /** Presses the control with this accessible name. The last match is the one on top. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
   fireEvent.press(controls.at(-1)!);
   await flushUpdates();
@@ -86,7 +86,7 @@ export async function leaveField(label: string) {
 
 /** Opens Job Detail from Jobs. */
 export async function openJob(customerName = 'Lena Hartmann') {
-  await press(new RegExp(`^${customerName}`));
+  await pressControl(new RegExp(`^${customerName}`));
 }
 
 export async function changeAppState(state: AppStateStatus) {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildJob, buildRoom, buildSettings } from '@/test/builders';
 import type { Room } from '@/types/room';
 import type { Settings } from '@/types/settings';
 
-import { buildJob, buildRoom, buildSettings } from '../builders';
 import { readStoredJob } from './readStoredJobs';
-import { flushUpdates, openJob, press, renderApp } from './renderApp';
+import { flushUpdates, openJob, pressControl, renderApp } from './renderApp';
 
 /** Launches the app on one job with one room, and opens its Room Editor. */
 export async function renderRoom(roomFields: Partial<Room> = {}, settings: Partial<Settings> = {}) {
@@ -13,7 +13,7 @@ export async function renderRoom(roomFields: Partial<Room> = {}, settings: Parti
   const job = buildJob({ rooms: [room] });
   const app = await renderApp({ jobs: [job], settings: buildSettings(settings) });
   await openJob();
-  await press(new RegExp(`^${room.name}`));
+  await pressControl(new RegExp(`^${room.name}`));
 
   async function readStoredItems() {
     await flushUpdates();

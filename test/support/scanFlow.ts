@@ -1,9 +1,9 @@
 import type { ScannerScenario } from '@/dev/scanner/scannerScenario';
+import { buildJob } from '@/test/builders';
 import type { PermissionStatus } from '@/types/scanner';
 
-import { buildJob } from '../builders';
 import { readStoredJob } from './readStoredJobs';
-import { openJob, press, renderApp } from './renderApp';
+import { openJob, pressControl, renderApp } from './renderApp';
 
 /** The time that the fake scanner takes to report its whole room. */
 export const REPLAY_DURATION_MS = 4000;
@@ -11,8 +11,8 @@ export const REPLAY_DURATION_MS = 4000;
 /** Opens Scan from Jobs. */
 export async function startScan() {
   await openJob();
-  await press('Add room');
-  await press(/^Scan/);
+  await pressControl('Add room');
+  await pressControl(/^Scan/);
 }
 
 export function createCameraPermission(status: PermissionStatus, requestResult = status) {

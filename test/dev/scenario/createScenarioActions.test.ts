@@ -4,11 +4,10 @@ import { loadScenarioStore } from '@/dev/scenario/loadScenarioStore';
 import { DEFAULT_SCENARIO } from '@/dev/scenario/scenario';
 import { getPlanStatus } from '@/domain/entitlement/getPlanStatus';
 import { createRepository } from '@/lib/storage/createRepository';
+import { buildJob, LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { FakeStorage } from '@/test/fakes/FakeStorage';
+import { createStoreServices } from '@/test/support/launchStore';
 import { jobSchema } from '@/types/job';
-
-import { buildJob, LIFETIME_ENTITLEMENT } from '../../builders';
-import { FakeStorage } from '../../fakes/FakeStorage';
-import { createStoreServices } from '../../support/launchStore';
 
 const services = createStoreServices();
 const now = services.clock.getNow();

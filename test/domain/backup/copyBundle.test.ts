@@ -1,8 +1,7 @@
 import { copyBundle, getCopyId } from '@/domain/backup/copyBundle';
+import { buildJob } from '@/test/builders';
+import { buildSignedBundle } from '@/test/builders/backups';
 import { jobBundleSchema } from '@/types/backup';
-
-import { buildJob } from '../../builders';
-import { buildSignedBundle } from '../../builders/backups';
 
 it('derives the same copy id whatever the key order of the vector', () => {
   const job = buildJob({ versionVector: { a: 1, b: 2 } });

@@ -2,17 +2,16 @@ import { copyBundle } from '@/domain/backup/copyBundle';
 import { parseFile } from '@/domain/backup/parseFile';
 import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
 import { measureJobBytes } from '@/domain/job/checkJobLimits';
-import type { BackupFile, JobBundle } from '@/types/backup';
-import { JOB_LIMITS } from '@/types/limits';
-
-import { buildItem, buildRateCard, buildRoom } from '../../builders';
+import { buildItem, buildRateCard, buildRoom } from '@/test/builders';
 import {
   buildBackupFile,
   buildJobFile,
   buildSignedBundle,
   toFileText,
-} from '../../builders/backups';
-import { buildNumberedRooms, LOGO_BASE64 } from '../../builders/quotes';
+} from '@/test/builders/backups';
+import { buildNumberedRooms, LOGO_BASE64 } from '@/test/builders/quotes';
+import type { BackupFile, JobBundle } from '@/types/backup';
+import { JOB_LIMITS } from '@/types/limits';
 
 const BUNDLE = buildSignedBundle({ customerName: 'Zoë 李 🚚 "Smith" & Sons' });
 const FILE = buildBackupFile([BUNDLE], { logoBase64: LOGO_BASE64 });

@@ -1,7 +1,7 @@
-import { buildItem, buildJob, buildRoom, buildSettings } from '../../builders';
-import { buildUnusualTextCase, renderDocuments, UNUSUAL_NAMES } from '../../builders/documents';
-import { buildJobOfVolume } from '../../builders/quotes';
-import { readHtmlText } from '../../support/readHtmlText';
+import { buildItem, buildJob, buildRoom, buildSettings } from '@/test/builders';
+import { buildUnusualTextCase, renderDocuments, UNUSUAL_NAMES } from '@/test/builders/documents';
+import { buildJobOfVolume } from '@/test/builders/quotes';
+import { readHtmlText } from '@/test/support/readHtmlText';
 
 const JOB = buildJobOfVolume(12, {
   originAddress: 'Quay Road',

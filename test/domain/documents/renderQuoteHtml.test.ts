@@ -1,18 +1,17 @@
 import { renderQuoteHtml } from '@/domain/documents/renderQuoteHtml';
-import type { FloorPlan } from '@/types/floorPlan';
-import type { Job } from '@/types/job';
-import type { Settings } from '@/types/settings';
-
-import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '../../builders';
-import { FREE_BRANDING, renderDocuments } from '../../builders/documents';
-import { buildSignature } from '../../builders/quoteDocuments';
+import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '@/test/builders';
+import { FREE_BRANDING, renderDocuments } from '@/test/builders/documents';
+import { buildSignature } from '@/test/builders/quoteDocuments';
 import {
   buildIssuedQuote,
   buildJobOfVolume,
   buildNumberedRooms,
   SIGNATURE_DRAWING,
-} from '../../builders/quotes';
-import { readHtmlText } from '../../support/readHtmlText';
+} from '@/test/builders/quotes';
+import { readHtmlText } from '@/test/support/readHtmlText';
+import type { FloorPlan } from '@/types/floorPlan';
+import type { Job } from '@/types/job';
+import type { Settings } from '@/types/settings';
 
 function readQuote(job: Partial<Job>, settings: Partial<Settings> = {}, taxPct = 0) {
   const rateCard = buildRateCard({ taxPct });

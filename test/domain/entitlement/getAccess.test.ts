@@ -1,9 +1,8 @@
 import { FREE_ENTITLEMENT } from '@/data/defaults';
 import { canAddJob, canEditRateCard, getAccess } from '@/domain/entitlement/getAccess';
 import { getPlanStatus } from '@/domain/entitlement/getPlanStatus';
-
-import { buildRateCard, LIFETIME_ENTITLEMENT, TEST_NOW } from '../../builders';
-import { buildSubscription } from '../../builders/entitlements';
+import { buildRateCard, LIFETIME_ENTITLEMENT, TEST_NOW } from '@/test/builders';
+import { buildSubscription } from '@/test/builders/entitlements';
 
 const SUBSCRIPTION = buildSubscription({ expiresAt: '2027-02-01T10:00:00.000Z' });
 const LAST_GRACE_INSTANT = '2027-02-04T10:00:00.000Z';

@@ -3,8 +3,7 @@ import {
   listChecklistEntries,
   listLoadedRowIds,
 } from '@/domain/inventory/checklistEntries';
-
-import { buildItem, buildRoom } from '../../builders';
+import { buildItem, buildRoom } from '@/test/builders';
 
 const ROOMS = [
   buildRoom({

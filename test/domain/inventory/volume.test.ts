@@ -5,9 +5,8 @@ import {
   calculateRoomVolume,
   countPieces,
 } from '@/domain/inventory/volume';
+import { buildItem, buildRoom } from '@/test/builders';
 import { toPrintedTotalVolume } from '@/utils/units';
-
-import { buildItem, buildRoom } from '../../builders';
 
 it('multiplies the volume of an item by its quantity', () => {
   expect(calculateItemVolume({ lengthCm: 200, widthCm: 60, heightCm: 220, qty: 2 })).toBe(5.28);

@@ -1,7 +1,6 @@
 import { copyJob } from '@/domain/job/copyJob';
-
-import { buildItem, buildJob, buildRoom, createUuid, TEST_NOW } from '../../builders';
-import { buildIssuedQuote } from '../../builders/quotes';
+import { buildItem, buildJob, buildRoom, createUuid, TEST_NOW } from '@/test/builders';
+import { buildIssuedQuote } from '@/test/builders/quotes';
 
 describe('copyJob', () => {
   const item = buildItem();

@@ -2,12 +2,11 @@ import fc from 'fast-check';
 
 import { calculatePrice } from '@/domain/pricing/calculatePrice';
 import { describePriceLine } from '@/domain/pricing/describePriceLine';
+import { buildJob, buildRateCard } from '@/test/builders';
+import priceCases from '@/test/fixtures/price-cases.json';
 import type { PriceInput } from '@/types/price';
 import { createFormatter } from '@/utils/createFormatter';
 import { toStoredUnits } from '@/utils/units';
-
-import { buildJob, buildRateCard } from '../../builders';
-import priceCases from '../../fixtures/price-cases.json';
 
 function buildInput(overrides: Partial<PriceInput>): PriceInput {
   const defaults = { volumeM3: 20, currency: 'EUR', rateCard: buildRateCard() };

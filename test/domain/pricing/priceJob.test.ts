@@ -1,8 +1,7 @@
 import { DEFAULT_BOX_SIZES, DEFAULT_SETTINGS } from '@/data/defaults';
 import { summarizeJob } from '@/domain/job/summarizeJob';
 import { priceJobSummary } from '@/domain/pricing/priceJob';
-
-import { buildMeasuredHouse } from '../../builders/quotes';
+import { buildMeasuredHouse } from '@/test/builders/quotes';
 
 it('prices the measured house from its summary alone', () => {
   const { job, rateCard } = buildMeasuredHouse();

@@ -1,6 +1,5 @@
 import { reviewJob } from '@/domain/review/reviewJob';
-
-import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '../../builders';
+import { buildItem, buildJob, buildRateCard, buildRoom, buildSettings } from '@/test/builders';
 
 const PIANO = buildItem({ catalogueId: 'grand-piano' });
 const SATURDAY = '2027-02-06';

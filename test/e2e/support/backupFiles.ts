@@ -1,22 +1,25 @@
 import type { Page } from '@playwright/test';
 
-import { tap } from './preview';
+import { tapControl } from './preview';
 
 /** Opens Backup from Jobs. */
 export async function openBackup(page: Page) {
-  await tap(page, 'Settings');
-  await tap(page, /^Backup and restore/);
+  await tapControl(page, 'Settings');
+  await tapControl(page, /^Backup and restore/);
 }
 
 /** Opens Restore from Jobs. */
 export async function openRestore(page: Page) {
   await openBackup(page);
-  await tap(page, /^Restore a backup/);
+  await tapControl(page, /^Restore a backup/);
 }
 
 /** Answers the file picker that `buttonName` opens with a file that holds `text`. */
 export async function chooseFile(page: Page, text: string, buttonName = 'Choose file') {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, buttonName)]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapControl(page, buttonName),
+  ]);
   const file = { name: 'file.json', mimeType: 'application/json', buffer: Buffer.from(text) };
   await chooser.setFiles(file);
 }

@@ -1,9 +1,9 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { createRepository } from '@/lib/storage/createRepository';
+import { FakeStorage } from '@/test/fakes/FakeStorage';
+import { seedRepository, type StoredData } from '@/test/support/seedRepository';
 
-import { FakeStorage } from '../../fakes/FakeStorage';
-import { seedRepository, type StoredData } from '../../support/seedRepository';
 import { addScenarioDefaults } from './scenario';
 
 /** Warnings of libraries about their own code in a browser. */
@@ -63,7 +63,7 @@ export async function openApp(
 }
 
 /** Taps the control with this accessible name. The last match is the one on top. */
-export async function tap(
+export async function tapControl(
   page: Page,
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',

@@ -1,14 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { tap } from './preview';
+import { tapControl } from './preview';
 
 const MOVE_STEP_COUNT = 6;
 const SWIPE_DISTANCE_PX = 160;
 
 /** Opens a Room Editor from Jobs. */
 export async function openRoom(page: Page, roomName: RegExp = /^Living room/) {
-  await tap(page, /^Lena Hartmann/);
-  await tap(page, roomName);
+  await tapControl(page, /^Lena Hartmann/);
+  await tapControl(page, roomName);
   await page.getByRole('button', { name: 'Add items' }).waitFor();
 }
 

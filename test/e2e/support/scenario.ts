@@ -1,7 +1,6 @@
 import { DEFAULT_SCANNER_SCENARIO, type ScannerScenario } from '@/dev/scanner/scannerScenario';
 import { SCENARIO_KEY, type Scenario } from '@/dev/scenario/scenario';
-
-import type { StoredData } from '../../support/seedRepository';
+import type { StoredData } from '@/test/support/seedRepository';
 
 type ScenarioOverrides = Partial<Omit<Scenario, 'scanner'>> & {
   scanner?: Partial<ScannerScenario>;

@@ -4,12 +4,15 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { PaperSize } from '@/types/primitives';
 
-import { tap } from './preview';
+import { tapControl } from './preview';
 import { printPdf, readPageTexts } from './printPdf';
 
 /** Taps a button that shares or saves a file, which the preview downloads. */
 export async function downloadFile(page: Page, buttonName: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, buttonName)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tapControl(page, buttonName),
+  ]);
   return {
     fileName: download.suggestedFilename(),
     text: await readFile(await download.path(), 'utf8'),

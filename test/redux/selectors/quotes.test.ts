@@ -3,8 +3,6 @@ import { selectQuoteStatus } from '@/redux/selectors/quotes';
 import { setBoxSizes, updateSettings } from '@/redux/slices/tables';
 import { editJob } from '@/redux/thunks/editJob';
 import type { AppStore } from '@/redux/types';
-import type { Job } from '@/types/job';
-
 import {
   changeItem,
   changeRates,
@@ -12,7 +10,8 @@ import {
   issueRevision,
   JOB_ID,
   launchWithJob,
-} from '../../support/quoteFlow';
+} from '@/test/support/quoteFlow';
+import type { Job } from '@/types/job';
 
 function changeJob(store: AppStore, changes: Partial<Job>) {
   store.dispatch(editJob(JOB_ID, (job) => Object.assign(job, changes)));

@@ -4,18 +4,17 @@ import { selectToast } from '@/redux/slices/toast';
 import { createBackup, deliverBackup } from '@/redux/thunks/backup';
 import { deleteJob } from '@/redux/thunks/jobs';
 import { shareJobFile, shareUnreadableJob } from '@/redux/thunks/shareJob';
-import type { Progress } from '@/types/backup';
-
 import {
   buildJob,
   buildRateCard,
   buildSettings,
   LIFETIME_ENTITLEMENT,
   TEST_NOW,
-} from '../../builders';
-import { buildSignedBundle, toStoredData } from '../../builders/backups';
-import { FakeStorage } from '../../fakes/FakeStorage';
-import { ignoreProgress, launchPhone, type Phone } from '../../support/launchPhone';
+} from '@/test/builders';
+import { buildSignedBundle, toStoredData } from '@/test/builders/backups';
+import { FakeStorage } from '@/test/fakes/FakeStorage';
+import { ignoreProgress, launchPhone, type Phone } from '@/test/support/launchPhone';
+import type { Progress } from '@/types/backup';
 
 const BUNDLE = buildSignedBundle();
 const JOB_ID = BUNDLE.job.id;

@@ -9,12 +9,11 @@ import {
   restorePurchases,
 } from '@/redux/thunks/billing';
 import { retrySaves } from '@/redux/thunks/saves';
+import { LIFETIME_ENTITLEMENT, TEST_NOW } from '@/test/builders';
+import { buildBilling, buildSubscription } from '@/test/builders/entitlements';
+import { createStoreServices, startStore } from '@/test/support/launchStore';
+import { seedRepository } from '@/test/support/seedRepository';
 import type { Entitlement } from '@/types/billing';
-
-import { LIFETIME_ENTITLEMENT, TEST_NOW } from '../../builders';
-import { buildBilling, buildSubscription } from '../../builders/entitlements';
-import { createStoreServices, startStore } from '../../support/launchStore';
-import { seedRepository } from '../../support/seedRepository';
 
 async function launchWithBilling(storeState: Partial<FakeBillingState>, entitlement?: Entitlement) {
   const billing = buildBilling(storeState);

@@ -3,12 +3,11 @@ import { join } from 'node:path';
 
 import { selectEntitlement } from '@/redux/selectors/tables';
 import { setEntitlement } from '@/redux/slices/tables';
-
-import { LIFETIME_ENTITLEMENT } from '../../builders';
-import { LOGO_BASE64, SIGNATURE_DRAWING } from '../../builders/quotes';
-import { FakeStorage } from '../../fakes/FakeStorage';
-import { launchPhone, type Phone } from '../../support/launchPhone';
-import { readHtmlText } from '../../support/readHtmlText';
+import { LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { LOGO_BASE64, SIGNATURE_DRAWING } from '@/test/builders/quotes';
+import { FakeStorage } from '@/test/fakes/FakeStorage';
+import { launchPhone, type Phone } from '@/test/support/launchPhone';
+import { readHtmlText } from '@/test/support/readHtmlText';
 
 // Users hold files in this format. When a test here fails, migrate; never edit the fixtures.
 function readFixture(fileName: string) {

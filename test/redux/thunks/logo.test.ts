@@ -1,9 +1,8 @@
 import { selectSettings } from '@/redux/selectors/tables';
 import { selectToast } from '@/redux/slices/toast';
 import { pickLogo, removeLogo } from '@/redux/thunks/logo';
-
-import { buildSettings } from '../../builders';
-import { createStoreServices, startStore } from '../../support/launchStore';
+import { buildSettings } from '@/test/builders';
+import { createStoreServices, startStore } from '@/test/support/launchStore';
 
 async function launchWithLogo(pickResult: () => Promise<string | null> = async () => 'bmV3') {
   const services = createStoreServices({ logoPicker: { pickLogo: pickResult } });

@@ -2,16 +2,15 @@ import { getCopyId } from '@/domain/backup/copyBundle';
 import { formatQuoteTitle } from '@/domain/quote/quoteNumber';
 import { deleteJob } from '@/redux/thunks/jobs';
 import { issueQuote, signQuote } from '@/redux/thunks/quotes';
-
 import {
   buildBackupFile,
   buildJobFile,
   buildSignedBundle,
   toFileText,
   toStoredData,
-} from '../../builders/backups';
-import { SIGNATURE_DRAWING } from '../../builders/quotes';
-import { launchPhone, type Phone } from '../../support/launchPhone';
+} from '@/test/builders/backups';
+import { SIGNATURE_DRAWING } from '@/test/builders/quotes';
+import { launchPhone, type Phone } from '@/test/support/launchPhone';
 
 const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
 const JOB_ID = BUNDLE.job.id;

@@ -5,10 +5,9 @@ import { deleteJob } from '@/redux/thunks/jobs';
 import { loadQuote } from '@/redux/thunks/quoteDocuments';
 import { issueQuote, signQuote } from '@/redux/thunks/quotes';
 import type { AppStore } from '@/redux/types';
-
-import { TEST_NOW } from '../../builders';
-import { buildJobAtEveryLimit } from '../../builders/largeJobs';
-import { SIGNATURE_DRAWING } from '../../builders/quotes';
+import { TEST_NOW } from '@/test/builders';
+import { buildJobAtEveryLimit } from '@/test/builders/largeJobs';
+import { SIGNATURE_DRAWING } from '@/test/builders/quotes';
 import {
   changeItem,
   changeRates,
@@ -17,7 +16,7 @@ import {
   JOB_ID,
   launchWithJob,
   OTHER_JOB_ID,
-} from '../../support/quoteFlow';
+} from '@/test/support/quoteFlow';
 
 function getJob(store: AppStore, jobId = JOB_ID) {
   return selectJob(store.getState(), jobId)!;

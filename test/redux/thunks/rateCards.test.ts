@@ -11,11 +11,10 @@ import {
   updateRateCard,
 } from '@/redux/thunks/rateCards';
 import type { AppThunk } from '@/redux/types';
+import { buildJob, buildRateCard, LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { launchStore } from '@/test/support/launchStore';
+import type { StoredData } from '@/test/support/seedRepository';
 import { MAX_LENGTHS, SETTINGS_LIMITS } from '@/types/limits';
-
-import { buildJob, buildRateCard, LIFETIME_ENTITLEMENT } from '../../builders';
-import { launchStore } from '../../support/launchStore';
-import type { StoredData } from '../../support/seedRepository';
 
 const RATE_CARDS = [
   buildRateCard(),

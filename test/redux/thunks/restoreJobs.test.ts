@@ -4,20 +4,19 @@ import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectNextQuoteNumber } from '@/redux/selectors/tables';
 import { pickBackupFile } from '@/redux/thunks/planRestore';
 import { issueQuote, signQuote } from '@/redux/thunks/quotes';
-import { MAX_FILE_BYTES } from '@/types/backup';
-import type { ConflictResolution } from '@/types/restore';
-
-import { buildJob, LIFETIME_ENTITLEMENT } from '../../builders';
+import { buildJob, LIFETIME_ENTITLEMENT } from '@/test/builders';
 import {
   buildBackupFile,
   buildJobFile,
   buildSignedBundle,
   toFileText,
   toStoredData,
-} from '../../builders/backups';
-import { SIGNATURE_DRAWING } from '../../builders/quotes';
-import { FakeStorage, FAULTS } from '../../fakes/FakeStorage';
-import { ignoreProgress, launchPhone, type Phone } from '../../support/launchPhone';
+} from '@/test/builders/backups';
+import { SIGNATURE_DRAWING } from '@/test/builders/quotes';
+import { FakeStorage, FAULTS } from '@/test/fakes/FakeStorage';
+import { ignoreProgress, launchPhone, type Phone } from '@/test/support/launchPhone';
+import { MAX_FILE_BYTES } from '@/types/backup';
+import type { ConflictResolution } from '@/types/restore';
 
 const BUNDLE = buildSignedBundle({ versionVector: { office: 1 } });
 const JOB_ID = BUNDLE.job.id;

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '@/data/defaults';
 import { getTableOutcomes } from '@/domain/backup/mergeTables';
 import { RESTORE_PROBLEMS } from '@/domain/backup/problems';
-import { selectPhoneTables } from '@/redux/selectors/restore';
 import { selectJobCount } from '@/redux/selectors/jobs';
 import { selectQuoteStatus } from '@/redux/selectors/quotes';
+import { selectPhoneTables } from '@/redux/selectors/restore';
 import {
   selectBoxSizes,
   selectDefaultRateCard,
@@ -12,18 +12,17 @@ import {
   selectSettings,
 } from '@/redux/selectors/tables';
 import { issueQuote } from '@/redux/thunks/quotes';
-
-import { buildRateCard, buildSettings } from '../../builders';
+import { buildRateCard, buildSettings } from '@/test/builders';
 import {
   buildBackupFile,
   buildJobFile,
   buildSignedBundle,
   toFileText,
   toStoredData,
-} from '../../builders/backups';
-import { buildJobOfVolume, LOGO_BASE64 } from '../../builders/quotes';
-import { FakeStorage } from '../../fakes/FakeStorage';
-import { launchPhone, type Phone } from '../../support/launchPhone';
+} from '@/test/builders/backups';
+import { buildJobOfVolume, LOGO_BASE64 } from '@/test/builders/quotes';
+import { FakeStorage } from '@/test/fakes/FakeStorage';
+import { launchPhone, type Phone } from '@/test/support/launchPhone';
 
 /** 20 m³ at the file's 30 per m³ is 600. */
 const BUNDLE = buildSignedBundle();

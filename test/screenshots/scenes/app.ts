@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { buildJob } from '../../builders';
-import { getText, openApp, tap } from '../../e2e/support/preview';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { Scene } from '../scene';
+import { buildJob } from '@/test/builders';
+import { getText, openApp, tapControl } from '@/test/e2e/support/preview';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
 
 const FORMAT_ERROR = 'Intl.NumberFormat.format is disabled by the scene';
 
@@ -24,12 +24,12 @@ export const APP_SCENES: Scene[] = [
     async run(page, capture) {
       await openApp(page, { jobs: [buildJob()] }, buildScenario({ isTabHidden: false }));
       await page.getByRole('button', { name: /^Lena Hartmann/ }).waitFor();
-      await tap(page, 'Scenarios');
+      await tapControl(page, 'Scenarios');
       await capture('scenario-menu');
-      await tap(page, 'Reads hang', 'radio');
+      await tapControl(page, 'Reads hang', 'radio');
       await capture('scenario-menu-device');
-      await tap(page, 'Close');
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, 'Close');
+      await tapControl(page, /^Lena Hartmann/);
       await getText(page, 'Opening the job').waitFor();
       await capture('job-loading');
       await page.reload();
@@ -44,7 +44,7 @@ export const APP_SCENES: Scene[] = [
       await openApp(page, { jobs: [buildJob()] });
       await page.getByRole('button', { name: /^Lena Hartmann/ }).waitFor();
       await breakNumberFormat(page);
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, /^Lena Hartmann/);
       await getText(page, 'Something went wrong').waitFor();
       await capture('recovery');
     },

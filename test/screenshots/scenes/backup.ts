@@ -1,15 +1,15 @@
-import { buildJob, buildRateCard, buildSettings, TEST_NOW } from '../../builders';
+import { buildJob, buildRateCard, buildSettings, TEST_NOW } from '@/test/builders';
 import {
   buildBackupFile,
   buildBundle,
   buildJobFile,
   buildSignedBundle,
   toFileText,
-} from '../../builders/backups';
-import { chooseFile, openBackup, openRestore } from '../../e2e/support/backupFiles';
-import { getText, openApp, tap } from '../../e2e/support/preview';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { Scene } from '../scene';
+} from '@/test/builders/backups';
+import { chooseFile, openBackup, openRestore } from '@/test/e2e/support/backupFiles';
+import { getText, openApp, tapControl } from '@/test/e2e/support/preview';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
 
 const LONG_NAME = 'Maximiliane Featherstonehaugh-Cholmondeley and Bartholomew Okonkwo-Ravensworth';
 const FILE_JOBS = ['Lena Hartmann', 'Okafor family', 'Priya Nair', LONG_NAME].map((customerName) =>
@@ -44,7 +44,7 @@ export const BACKUP_SCENES: Scene[] = [
       await openApp(page, USED_PHONE, { 'job:unreadable': '{' });
       await openBackup(page);
       await capture('ready');
-      await tap(page, 'Share backup');
+      await tapControl(page, 'Share backup');
       await getText(page, 'This backup leaves out 1 job').waitFor();
       await capture('omissions');
     },
@@ -61,9 +61,9 @@ export const BACKUP_SCENES: Scene[] = [
       await capture('choices');
       await page.mouse.wheel(0, 2000);
       await capture('jobs');
-      await tap(page, 'Restore backup');
+      await tapControl(page, 'Restore backup');
       await capture('confirmation');
-      await tap(page, 'Replace');
+      await tapControl(page, 'Replace');
       await getText(page, 'Backup restored').waitFor();
       await capture('done');
     },
@@ -85,7 +85,7 @@ export const BACKUP_SCENES: Scene[] = [
       await openApp(page, {}, buildScenario({ storageFault: 'write' }));
       await openRestore(page);
       await chooseFile(page, BACKUP_TEXT);
-      await tap(page, 'Restore backup');
+      await tapControl(page, 'Restore backup');
       await capture('stopped');
     },
   },

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { buildItem, buildJob, buildRoom } from '@/test/builders';
+import { openApp, tapControl } from '@/test/e2e/support/preview';
+import type { Scene } from '@/test/screenshots/scene';
 import type { Job } from '@/types/job';
-
-import { buildItem, buildJob, buildRoom } from '../../builders';
-import { openApp, tap } from '../../e2e/support/preview';
-import type { Scene } from '../scene';
 
 const MOVING_DAY_JOB = buildJob({
   customerName: 'Okafor family',
@@ -50,12 +49,12 @@ const LONG_TEXT_JOB = buildJob({
 
 async function openChecklist(page: Page, job: Job) {
   await openApp(page, { jobs: [job] });
-  await tap(page, new RegExp(`^${job.customerName}`));
-  await tap(page, 'Checklist');
+  await tapControl(page, new RegExp(`^${job.customerName}`));
+  await tapControl(page, 'Checklist');
 }
 
 async function tickRows(page: Page, names: string[]) {
-  for (const name of names) await tap(page, name, 'checkbox');
+  for (const name of names) await tapControl(page, name, 'checkbox');
 }
 
 export const CHECKLIST_SCENES: Scene[] = [
@@ -67,11 +66,11 @@ export const CHECKLIST_SCENES: Scene[] = [
       await tickRows(page, ['Medium boxes, 1 of 12', 'Medium boxes, 2 of 12']);
       await tickRows(page, ['Armchair, 1 of 2', '3-seat sofa']);
       await capture('in-progress');
-      await tap(page, /^Still to load/, 'radio');
+      await tapControl(page, /^Still to load/, 'radio');
       await tickRows(page, ['Medium boxes, all 12', 'Fridge-freezer']);
-      await tap(page, 'Small boxes, load 10');
+      await tapControl(page, 'Small boxes, load 10');
       await capture('still-to-load');
-      await tap(page, /^Hide/);
+      await tapControl(page, /^Hide/);
       await tickRows(page, ['Armchair, all 2', 'Upright piano', 'Dining chair, all 4']);
       await tickRows(page, ['Small boxes, all 24']);
       await capture('completed');
@@ -82,12 +81,12 @@ export const CHECKLIST_SCENES: Scene[] = [
     async run(page, capture) {
       await openChecklist(page, MOVING_DAY_JOB);
       await tickRows(page, ['Armchair, all 2']);
-      await tap(page, 'More');
+      await tapControl(page, 'More');
       await capture('sheet');
-      await tap(page, 'Reset checklist');
+      await tapControl(page, 'Reset checklist');
       await capture('reset');
-      await tap(page, 'Cancel');
-      await tap(page, /^Addresses and notes/);
+      await tapControl(page, 'Cancel');
+      await tapControl(page, /^Addresses and notes/);
       await capture('addresses');
     },
   },
@@ -95,7 +94,7 @@ export const CHECKLIST_SCENES: Scene[] = [
     name: 'checklist-search',
     async run(page, capture) {
       await openChecklist(page, MOVING_DAY_JOB);
-      await tap(page, 'Search');
+      await tapControl(page, 'Search');
       await page.keyboard.type('chair');
       await capture('matches');
       await page.keyboard.type('lift');

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { createSampleJobs } from '@/dev/samples/createSampleJobs';
 import { getJobKey } from '@/lib/storage/keys';
-
 import {
   buildItem,
   buildJob,
@@ -12,14 +10,14 @@ import {
   buildRoom,
   buildSettings,
   LIFETIME_ENTITLEMENT,
-} from '../../builders';
-import { buildSubscription } from '../../builders/entitlements';
-import { buildIssuedQuote, buildJobOfVolume } from '../../builders/quotes';
-import { getField, getText, openApp, tap } from '../../e2e/support/preview';
-import { swipeLeft } from '../../e2e/support/rooms';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { StoredData } from '../../support/seedRepository';
-import type { Scene } from '../scene';
+} from '@/test/builders';
+import { buildSubscription } from '@/test/builders/entitlements';
+import { buildIssuedQuote, buildJobOfVolume } from '@/test/builders/quotes';
+import { getField, getText, openApp, tapControl } from '@/test/e2e/support/preview';
+import { swipeLeft } from '@/test/e2e/support/rooms';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
+import type { StoredData } from '@/test/support/seedRepository';
 
 const LONG_NAME =
   'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh & Partners International Holdings Limited';
@@ -53,10 +51,10 @@ export const JOB_SCENES: Scene[] = [
     async run(page, capture) {
       await openApp(page);
       await capture('empty');
-      await tap(page, 'New job');
+      await tapControl(page, 'New job');
       await capture('editor');
       await getField(page, 'Customer name').fill('Lena Hartmann');
-      await tap(page, 'Done');
+      await tapControl(page, 'Done');
       await capture('no-rooms');
     },
   },
@@ -66,12 +64,12 @@ export const JOB_SCENES: Scene[] = [
     async run(page, capture) {
       await openBusiness(page);
       await capture('filled');
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, /^Lena Hartmann/);
       await capture('detail');
       await scrollTo(page, 'Subtotal');
       await capture('detail-price');
-      await tap(page, /^Charges and discount/);
-      await tap(page, 'Piano');
+      await tapControl(page, /^Charges and discount/);
+      await tapControl(page, 'Piano');
       await capture('charges');
     },
   },
@@ -87,15 +85,15 @@ export const JOB_SCENES: Scene[] = [
         }),
       });
       await capture('jobs');
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, /^Lena Hartmann/);
       await capture('job-detail');
-      await tap(page, /^Living/);
+      await tapControl(page, /^Living/);
       await capture('room-editor');
-      await tap(page, 'Add items');
+      await tapControl(page, 'Add items');
       await capture('catalogue');
-      await tap(page, 'Done');
-      await tap(page, 'Back');
-      await tap(page, 'Quote');
+      await tapControl(page, 'Done');
+      await tapControl(page, 'Back');
+      await tapControl(page, 'Quote');
       await capture('quote');
     },
   },
@@ -106,7 +104,7 @@ export const JOB_SCENES: Scene[] = [
         entitlement: buildSubscription({ expiresAt: '2020-01-31T12:00:00.000Z' }),
       });
       await capture('list');
-      await tap(page, 'New job');
+      await tapControl(page, 'New job');
       await capture('new-job');
     },
   },
@@ -116,7 +114,7 @@ export const JOB_SCENES: Scene[] = [
       await openBusiness(page);
       await swipeLeft(page.getByRole('button', { name: /^Okafor/ }));
       await capture('job');
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, /^Lena Hartmann/);
       await swipeLeft(page.getByRole('button', { name: /^Kitchen/ }).first());
       await capture('room');
       await page.getByLabel('Delete Kitchen').click();
@@ -129,20 +127,20 @@ export const JOB_SCENES: Scene[] = [
       await openBusiness(page);
       await page.getByRole('searchbox').fill('zzz');
       await capture('no-match');
-      await tap(page, 'Clear search');
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, 'Clear search');
+      await tapControl(page, /^Lena Hartmann/);
       await scrollTo(page, 'Status');
       await capture('customer');
-      await tap(page, /^Status/);
+      await tapControl(page, /^Status/);
       await capture('status');
-      await tap(page, 'Close');
-      await tap(page, 'More');
+      await tapControl(page, 'Close');
+      await tapControl(page, 'More');
       await capture('menu');
-      await tap(page, 'Duplicate a room');
+      await tapControl(page, 'Duplicate a room');
       await capture('duplicate-room');
-      await tap(page, 'Close');
-      await tap(page, 'More');
-      await tap(page, 'Delete job');
+      await tapControl(page, 'Close');
+      await tapControl(page, 'More');
+      await tapControl(page, 'Delete job');
       await capture('delete');
     },
   },
@@ -159,20 +157,20 @@ export const JOB_SCENES: Scene[] = [
           }),
         ],
       });
-      await tap(page, /^Unnamed job/);
-      await tap(page, 'Quote');
+      await tapControl(page, /^Unnamed job/);
+      await tapControl(page, 'Quote');
       await getField(page, 'Distance').fill('12abc');
       await capture('errors');
       // Leaving the field removes its error, which would move the next target during the tap.
       await getField(page, 'Distance').blur();
-      await tap(page, /^Move date/);
+      await tapControl(page, /^Move date/);
       await capture('date');
-      await tap(page, 'Set date');
+      await tapControl(page, 'Set date');
       await scrollTo(page, 'Moving to');
       await capture('addresses');
       await scrollTo(page, 'Never printed on the quote.');
       await capture('notes');
-      await tap(page, /^Rate card/);
+      await tapControl(page, /^Rate card/);
       await capture('rate-card');
     },
   },
@@ -189,7 +187,7 @@ export const JOB_SCENES: Scene[] = [
       });
       await openApp(page, { jobs: [job], settings: buildSettings({ companyName: LONG_NAME }) });
       await capture('list');
-      await tap(page, /^Wolfe/);
+      await tapControl(page, /^Wolfe/);
       await capture('detail');
     },
   },
@@ -208,9 +206,9 @@ export const JOB_SCENES: Scene[] = [
         snapshots: [snapshot],
       });
       await capture('expired');
-      await tap(page, /^Lena Hartmann/);
+      await tapControl(page, /^Lena Hartmann/);
       await capture('changed');
-      await tap(page, 'Update quote');
+      await tapControl(page, 'Update quote');
       await capture('confirmation');
     },
   },
@@ -223,12 +221,12 @@ export const JOB_SCENES: Scene[] = [
         { [getJobKey('1-damaged')]: '{', boxSizes: '{' },
       );
       await capture('unreadable');
-      await tap(page, 'Reset');
+      await tapControl(page, 'Reset');
       await capture('reset');
       await openApp(page, {}, buildScenario({ storageFault: 'read' }));
       await capture('startup');
       await openApp(page, {}, buildScenario({ storageFault: 'write' }));
-      await tap(page, 'New job');
+      await tapControl(page, 'New job');
       await getField(page, 'Customer name').fill('Lena Hartmann');
       await capture('not-saved');
     },

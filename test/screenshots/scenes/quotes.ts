@@ -1,9 +1,9 @@
-import { buildSettings } from '../../builders';
-import { buildIssuedQuote, buildMeasuredHouse } from '../../builders/quotes';
-import { drawSignature } from '../../e2e/support/drawSignature';
-import { openApp, tap } from '../../e2e/support/preview';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { Scene } from '../scene';
+import { buildSettings } from '@/test/builders';
+import { buildIssuedQuote, buildMeasuredHouse } from '@/test/builders/quotes';
+import { drawSignature } from '@/test/e2e/support/drawSignature';
+import { openApp, tapControl } from '@/test/e2e/support/preview';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
 
 const { job, rateCard } = buildMeasuredHouse();
 
@@ -30,16 +30,16 @@ export const QUOTE_SCENES: Scene[] = [
     isMain: true,
     async run(page, capture) {
       await openApp(page, { jobs: [job], rateCards: [rateCard], settings });
-      await tap(page, /^Zoë/);
-      await tap(page, 'Quote');
+      await tapControl(page, /^Zoë/);
+      await tapControl(page, 'Quote');
       await capture('preview');
-      await tap(page, 'Sign quote');
+      await tapControl(page, 'Sign quote');
       await capture('signature-empty');
       await drawSignature(page);
       await capture('signature-drawn');
-      await tap(page, 'Sign');
+      await tapControl(page, 'Sign');
       await capture('accept-dialog');
-      await tap(page, 'Mark accepted');
+      await tapControl(page, 'Mark accepted');
       await capture('signed');
     },
   },
@@ -52,11 +52,11 @@ export const QUOTE_SCENES: Scene[] = [
         rateCards: [{ ...rateCard, pricePerM3: 45 }],
         settings,
       });
-      await tap(page, /^Zoë/);
-      await tap(page, 'Quote');
+      await tapControl(page, /^Zoë/);
+      await tapControl(page, 'Quote');
       await capture('latest');
-      await tap(page, 'Back');
-      await tap(page, /^Quote 0007(?!-)/);
+      await tapControl(page, 'Back');
+      await tapControl(page, /^Quote 0007(?!-)/);
       await capture('earlier');
     },
   },
@@ -65,13 +65,13 @@ export const QUOTE_SCENES: Scene[] = [
     async run(page, capture) {
       for (const [stateName, scenario] of Object.entries(SCENARIOS)) {
         await openApp(page, { jobs: [job], settings }, scenario);
-        await tap(page, /^Zoë/);
-        await tap(page, 'Quote');
+        await tapControl(page, /^Zoë/);
+        await tapControl(page, 'Quote');
         await capture(stateName);
       }
       await openApp(page, { jobs: [issuedQuote.job] });
-      await tap(page, /^Zoë/);
-      await tap(page, 'View quote');
+      await tapControl(page, /^Zoë/);
+      await tapControl(page, 'View quote');
       await capture('unreadable');
     },
   },
@@ -79,13 +79,13 @@ export const QUOTE_SCENES: Scene[] = [
     name: 'document',
     async run(page, capture) {
       await openApp(page, { jobs: [job], settings });
-      await tap(page, /^Zoë/);
-      await tap(page, /^Storage unit/);
+      await tapControl(page, /^Zoë/);
+      await tapControl(page, /^Storage unit/);
       await capture('storage-inventory');
-      await tap(page, 'Back');
-      await tap(page, 'Checklist');
-      await tap(page, 'More');
-      await tap(page, /crew sheet/i);
+      await tapControl(page, 'Back');
+      await tapControl(page, 'Checklist');
+      await tapControl(page, 'More');
+      await tapControl(page, /crew sheet/i);
       await capture('crew-sheet');
     },
   },

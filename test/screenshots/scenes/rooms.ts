@@ -1,11 +1,10 @@
 import { ROOM_TYPES } from '@/data/roomTypes';
-
-import { buildItem, buildJob, buildRoom, buildSettings } from '../../builders';
-import { buildScannedRoom } from '../../builders/rooms';
-import { getField, openApp, tap } from '../../e2e/support/preview';
-import { openRoom, swipeLeft } from '../../e2e/support/rooms';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { Scene } from '../scene';
+import { buildItem, buildJob, buildRoom, buildSettings } from '@/test/builders';
+import { buildScannedRoom } from '@/test/builders/rooms';
+import { getField, openApp, tapControl } from '@/test/e2e/support/preview';
+import { openRoom, swipeLeft } from '@/test/e2e/support/rooms';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
 
 const LONG_NAME = 'Victorian mahogany breakfront bookcase with glazed doors and a carved cornice';
 
@@ -36,17 +35,17 @@ export const ROOM_SCENES: Scene[] = [
     isMain: true,
     async run(page, capture) {
       await openApp(page, { jobs: [buildJob()] });
-      await tap(page, /^Lena Hartmann/);
-      await tap(page, 'Add room');
-      await tap(page, 'Bedroom', 'radio');
+      await tapControl(page, /^Lena Hartmann/);
+      await tapControl(page, 'Add room');
+      await tapControl(page, 'Bedroom', 'radio');
       await capture('add-room');
-      await tap(page, 'Manual');
+      await tapControl(page, 'Manual');
       for (const name of ['Double bed', '2-door wardrobe', 'Bedside table', 'Bedside table']) {
-        await tap(page, new RegExp(`^Add ${name}`));
+        await tapControl(page, new RegExp(`^Add ${name}`));
       }
       await capture('filled');
-      await tap(page, /^Add \d+ boxes/);
-      await tap(page, 'Next room');
+      await tapControl(page, /^Add \d+ boxes/);
+      await tapControl(page, 'Next room');
       await capture('next-room');
     },
   },
@@ -55,9 +54,9 @@ export const ROOM_SCENES: Scene[] = [
     async run(page, capture) {
       await openApp(page, { jobs: [buildJob({ rooms: [buildRoom()] })] });
       await openRoom(page);
-      await tap(page, 'Add items');
+      await tapControl(page, 'Add items');
       for (const [roomType, { label }] of Object.entries(ROOM_TYPES)) {
-        await tap(page, label, 'radio');
+        await tapControl(page, label, 'radio');
         await capture(roomType);
       }
     },
@@ -76,15 +75,15 @@ export const ROOM_SCENES: Scene[] = [
         settings,
       });
       await openRoom(page);
-      await tap(page, 'Add items');
-      await tap(page, 'Recent', 'radio');
+      await tapControl(page, 'Add items');
+      await tapControl(page, 'Recent', 'radio');
       await capture('recent-empty');
-      await tap(page, 'My items', 'radio');
+      await tapControl(page, 'My items', 'radio');
       await capture('my-items');
-      await tap(page, 'Delete Harp from my catalogue');
+      await tapControl(page, 'Delete Harp from my catalogue');
       await capture('delete-entry');
-      await tap(page, 'Cancel');
-      await tap(page, 'Search');
+      await tapControl(page, 'Cancel');
+      await tapControl(page, 'Search');
       await page.getByRole('searchbox').last().fill('couch');
       await capture('search');
       await page.getByRole('searchbox').last().fill('Tuba');
@@ -95,11 +94,11 @@ export const ROOM_SCENES: Scene[] = [
     name: 'add-room-without-sensor',
     async run(page, capture) {
       await openApp(page, { jobs: [buildJob()] }, buildScenario({ scanner: { hasSensor: false } }));
-      await tap(page, /^Lena Hartmann/);
-      await tap(page, 'Add room');
+      await tapControl(page, /^Lena Hartmann/);
+      await tapControl(page, 'Add room');
       await capture('sheet');
-      await tap(page, 'Manual');
-      await tap(page, 'Next room');
+      await tapControl(page, 'Manual');
+      await tapControl(page, 'Next room');
       await capture('next-room');
     },
   },
@@ -110,11 +109,11 @@ export const ROOM_SCENES: Scene[] = [
       await openApp(page, { jobs: [buildJob({ rooms: [buildScannedRoom()] })] });
       await openRoom(page);
       await capture('scanned');
-      await tap(page, /^On the plan: Toilet/);
+      await tapControl(page, /^On the plan: Toilet/);
       await capture('selected');
-      await tap(page, 'Increase Large box');
+      await tapControl(page, 'Increase Large box');
       await capture('boxes');
-      await tap(page, 'Edit room');
+      await tapControl(page, 'Edit room');
       await capture('details');
     },
   },
@@ -128,17 +127,17 @@ export const ROOM_SCENES: Scene[] = [
       await openApp(page, { jobs: [buildJob({ rooms })] });
       await openRoom(page);
       await capture('empty');
-      await tap(page, 'Back');
-      await tap(page, /^Victorian/);
+      await tapControl(page, 'Back');
+      await tapControl(page, /^Victorian/);
       await capture('long-text');
       await swipeLeft(page.getByRole('button', { name: /^Wardrobe/ }));
       await capture('swiped');
       await page.getByLabel('Delete Wardrobe').click();
       await capture('undo');
-      await tap(page, 'Back');
-      await tap(page, 'Add room');
-      await tap(page, 'Scan');
-      await tap(page, 'Finish');
+      await tapControl(page, 'Back');
+      await tapControl(page, 'Add room');
+      await tapControl(page, 'Scan');
+      await tapControl(page, 'Finish');
       await page.getByRole('button', { name: 'Hide' }).waitFor();
       await capture('after-scan');
     },
@@ -149,18 +148,18 @@ export const ROOM_SCENES: Scene[] = [
     async run(page, capture) {
       await openApp(page, { jobs: [buildJob({ rooms: [buildRoom({ items: ANNOTATED_ITEMS })] })] });
       await openRoom(page);
-      await tap(page, /^Victorian/);
+      await tapControl(page, /^Victorian/);
       await capture('stored');
-      await tap(page, 'Move down');
+      await tapControl(page, 'Move down');
       await capture('actions');
-      await tap(page, 'Done');
-      await tap(page, 'Add items');
-      await tap(page, 'Custom item');
+      await tapControl(page, 'Done');
+      await tapControl(page, 'Add items');
+      await tapControl(page, 'Custom item');
       await getField(page, 'Item name').fill('Harp');
       await getField(page, 'Length').fill('1200');
-      await tap(page, 'Add item');
+      await tapControl(page, 'Add item');
       await capture('errors');
-      await tap(page, 'Back');
+      await tapControl(page, 'Back');
       await capture('discard');
     },
   },

@@ -1,18 +1,17 @@
 import type { Page } from '@playwright/test';
 
+import { buildJob, buildRoom } from '@/test/builders';
+import { getText, openApp, tapControl } from '@/test/e2e/support/preview';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
 import { JOB_LIMITS } from '@/types/limits';
 import { scanFailureSchema } from '@/types/scanner';
 
-import { buildJob, buildRoom } from '../../builders';
-import { getText, openApp, tap } from '../../e2e/support/preview';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { Scene } from '../scene';
-
 async function startScan(page: Page, scenario: Record<string, string>, job = buildJob()) {
   await openApp(page, { jobs: [job] }, scenario);
-  await tap(page, /^Lena Hartmann/);
-  await tap(page, 'Add room');
-  await tap(page, /^Scan/);
+  await tapControl(page, /^Lena Hartmann/);
+  await tapControl(page, 'Add room');
+  await tapControl(page, /^Scan/);
 }
 
 export const SCAN_SCENES: Scene[] = [
@@ -38,7 +37,7 @@ export const SCAN_SCENES: Scene[] = [
     name: `scan-${result}`,
     async run(page, capture) {
       await startScan(page, buildScenario({ scanner: { result } }));
-      await tap(page, 'Finish');
+      await tapControl(page, 'Finish');
       await capture('message');
     },
   })),
@@ -55,9 +54,9 @@ export const SCAN_SCENES: Scene[] = [
     async run(page, capture) {
       const rooms = Array.from({ length: JOB_LIMITS.roomCount }, () => buildRoom());
       await startScan(page, {}, buildJob({ rooms }));
-      await tap(page, 'Finish');
+      await tapControl(page, 'Finish');
       await capture('job-full');
-      await tap(page, 'Cancel');
+      await tapControl(page, 'Cancel');
       await capture('discard-dialog');
     },
   },

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { EXAMPLE_RATE_CARD } from '@/data/defaults';
-
-import { buildJob, buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '../../builders';
-import { getField, getText, openApp, tap } from '../../e2e/support/preview';
-import type { StoredData } from '../../support/seedRepository';
-import type { Scene } from '../scene';
+import { buildJob, buildRateCard, buildSettings, LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { getField, getText, openApp, tapControl } from '@/test/e2e/support/preview';
+import type { Scene } from '@/test/screenshots/scene';
+import type { StoredData } from '@/test/support/seedRepository';
 
 const SETTINGS = buildSettings({
   companyName: 'Harbour Removals',
@@ -48,8 +47,8 @@ const PRO_DATA = {
 
 async function openSettings(page: Page, data: StoredData, rowName?: RegExp) {
   await openApp(page, data);
-  await tap(page, 'Settings');
-  if (rowName) await tap(page, rowName);
+  await tapControl(page, 'Settings');
+  if (rowName) await tapControl(page, rowName);
 }
 
 export const SETTINGS_SCENES: Scene[] = [
@@ -61,7 +60,7 @@ export const SETTINGS_SCENES: Scene[] = [
       await capture('free');
       await getText(page, 'Privacy').scrollIntoViewIfNeeded();
       await capture('data');
-      await tap(page, /^Units/);
+      await tapControl(page, /^Units/);
       await capture('units');
       await openSettings(page, PRO_DATA);
       await capture('pro');
@@ -74,11 +73,11 @@ export const SETTINGS_SCENES: Scene[] = [
       await capture('empty');
       await openSettings(page, PRO_DATA, /^Company/);
       const fileChooser = page.waitForEvent('filechooser');
-      await tap(page, 'Add logo');
+      await tapControl(page, 'Add logo');
       await (await fileChooser).setFiles('assets/icon.png');
       await getText(page, 'Remove logo').scrollIntoViewIfNeeded();
       await capture('logo');
-      await tap(page, 'Remove logo');
+      await tapControl(page, 'Remove logo');
       await capture('remove-logo');
     },
   },
@@ -87,11 +86,11 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(page, capture) {
       await openSettings(page, PRO_DATA, /^Quotes/);
       await capture('form');
-      await tap(page, /^Next quote number/);
+      await tapControl(page, /^Next quote number/);
       await getField(page, 'Next quote number').fill('3');
       await capture('number-too-low');
       await getField(page, 'Next quote number').fill('1200');
-      await tap(page, 'Done');
+      await tapControl(page, 'Done');
       await capture('raise-number');
     },
   },
@@ -117,9 +116,9 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(page, capture) {
       await openSettings(page, {}, /^Vehicles/);
       await capture('list');
-      await tap(page, /^Luton/);
+      await tapControl(page, /^Luton/);
       await capture('editor');
-      await tap(page, 'Delete vehicle');
+      await tapControl(page, 'Delete vehicle');
       await capture('delete');
       await openSettings(page, { settings: buildSettings({ vehicles: [] }) }, /^Vehicles/);
       await capture('empty');
@@ -130,7 +129,7 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(page, capture) {
       await openSettings(page, {}, /^Saved charges/);
       await capture('list');
-      await tap(page, 'Add saved charge');
+      await tapControl(page, 'Add saved charge');
       await capture('new');
       await openSettings(page, { settings: buildSettings({ savedCharges: [] }) }, /^Saved charges/);
       await capture('empty');
@@ -142,15 +141,15 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(page, capture) {
       await openSettings(page, {}, /^Rate cards/);
       await capture('free');
-      await tap(page, /^Standard/);
+      await tapControl(page, /^Standard/);
       await capture('example');
       await getText(page, /^A packed move/).scrollIntoViewIfNeeded();
       await capture('example-price');
       await openSettings(page, PRO_DATA, /^Rate cards/);
       await capture('pro');
-      await tap(page, 'More for Weekend');
+      await tapControl(page, 'More for Weekend');
       await capture('menu');
-      await tap(page, /^Delete/);
+      await tapControl(page, /^Delete/);
       await capture('delete');
     },
   },
@@ -160,7 +159,7 @@ export const SETTINGS_SCENES: Scene[] = [
       const settings = buildSettings({ unitSystem: 'imperial', currency: 'USD' });
       await openSettings(page, { settings, rateCards: RATE_CARDS }, /^Rate cards/);
       await capture('list');
-      await tap(page, /^Weekend/);
+      await tapControl(page, /^Weekend/);
       await capture('read-only');
     },
   },

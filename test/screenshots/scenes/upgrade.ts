@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import type { Scenario } from '@/dev/scenario/scenario';
+import { buildJob, LIFETIME_ENTITLEMENT } from '@/test/builders';
+import { buildSubscription } from '@/test/builders/entitlements';
+import { getText, openApp, tapControl } from '@/test/e2e/support/preview';
+import { buildScenario } from '@/test/e2e/support/scenario';
+import type { Scene } from '@/test/screenshots/scene';
 import type { Entitlement } from '@/types/billing';
-
-import { buildJob, LIFETIME_ENTITLEMENT } from '../../builders';
-import { buildSubscription } from '../../builders/entitlements';
-import { getText, openApp, tap } from '../../e2e/support/preview';
-import { buildScenario } from '../../e2e/support/scenario';
-import type { Scene } from '../scene';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -17,13 +16,13 @@ function buildSubscriptionEndingIn(dayCount: number) {
 
 async function openAtJobLimit(page: Page, billingOutcome: Scenario['billingOutcome']) {
   await openApp(page, { jobs: [buildJob(), buildJob()] }, buildScenario({ billingOutcome }));
-  await tap(page, 'New job');
+  await tapControl(page, 'New job');
 }
 
 async function openFromSettings(page: Page, entitlement: Entitlement) {
   await openApp(page, { entitlement });
-  await tap(page, 'Settings');
-  await tap(page, /^(Roomtally Pro|Free plan)/);
+  await tapControl(page, 'Settings');
+  await tapControl(page, /^(Roomtally Pro|Free plan)/);
 }
 
 export const UPGRADE_SCENES: Scene[] = [
@@ -33,9 +32,9 @@ export const UPGRADE_SCENES: Scene[] = [
     async run(page, capture) {
       await openAtJobLimit(page, 'succeed');
       await capture('job-limit');
-      await tap(page, 'Restore');
+      await tapControl(page, 'Restore');
       await capture('nothing-to-restore');
-      await tap(page, 'Continue');
+      await tapControl(page, 'Continue');
       await capture('success');
     },
   },
@@ -44,11 +43,11 @@ export const UPGRADE_SCENES: Scene[] = [
     async run(page, capture) {
       for (const billingOutcome of ['cancel', 'fail'] as const) {
         await openAtJobLimit(page, billingOutcome);
-        await tap(page, 'Continue');
+        await tapControl(page, 'Continue');
         await capture(billingOutcome);
       }
       await openAtJobLimit(page, 'timeOut');
-      await tap(page, 'Continue');
+      await tapControl(page, 'Continue');
       await capture('pending');
       await getText(page, 'Needs a connection').waitFor();
       await capture('timeout');
@@ -82,10 +81,10 @@ export const UPGRADE_SCENES: Scene[] = [
     name: 'legal',
     async run(page, capture) {
       await openAtJobLimit(page, 'succeed');
-      await tap(page, 'Terms');
+      await tapControl(page, 'Terms');
       await capture('terms');
-      await tap(page, 'Back');
-      await tap(page, 'Privacy');
+      await tapControl(page, 'Back');
+      await tapControl(page, 'Privacy');
       await capture('privacy');
     },
   },
