@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak each new `message`. iOS and `Text` both ignore `aria-live`. */
+/** Announces each new `message` to the screen reader. iOS and `Text` both ignore `aria-live`. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

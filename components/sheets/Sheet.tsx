@@ -1,9 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -13,13 +8,9 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { ModalPortal } from '@/components/common/ModalPortal';
 import { useBackButton } from '@/components/common/useBackButton';
-import {
-  createStyles,
-  MAX_CONTENT_WIDTH,
-  RADII,
-  SPACING,
-  TRANSITION_DURATION_MS,
-} from '@/components/theme';
+import { MAX_CONTENT_WIDTH, SPACING, TRANSITION_DURATION_MS } from '@/components/theme';
+
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 
 interface SheetProps {
   title: string;
@@ -30,7 +21,6 @@ interface SheetProps {
 
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
 
@@ -51,9 +41,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           accessibilityRole={null}
           enablePanDownToClose
           topInset={insets.top + SPACING.sm}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           style={{ marginHorizontal: sideMargin }}
           onClose={onClose}
         >
@@ -74,47 +64,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  const styles = useStyles();
-
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[props.style, styles.backdrop]}
-    />
-  );
-}
-
-// Screen readers announce the library's own background and handle as sliders, which do nothing.
-function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles().background, { pointerEvents }]} />;
-}
-
-function Handle(): ReactNode {
-  return <View style={useStyles().handle} />;
-}
-
-const useStyles = createStyles((colors) => ({
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    backgroundColor: colors.surface,
-    borderTopLeftRadius: RADII.lg,
-    borderTopRightRadius: RADII.lg,
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: 'center',
-    marginVertical: 10,
-    borderRadius: RADII.full,
-    backgroundColor: colors.borderStrong,
-    opacity: 0.5,
-  },
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
-}));
+});

@@ -5,15 +5,15 @@ import type { Piece } from '@/types/item';
 import { filterByWords } from '@/utils/filterByWords';
 import { rankByWords } from '@/utils/rankByWords';
 
-function getSearchText({ name, synonyms = [] }: Piece & { synonyms?: string[] }): string {
+function getPieceText({ name, synonyms = [] }: Piece & { synonyms?: string[] }): string {
   return `${name} ${synonyms.join(' ')}`;
 }
 
-/** Returns the own and built-in pieces whose name or synonyms contain every word of `query`. */
+/** Returns the custom and built-in pieces whose name or synonyms contain every word of `query`. */
 export function searchPieces(query: string, customPieces: Piece[]): Piece[] {
   const words = query.split(/[\s,]+/).filter((word) => word !== '');
   // Ranking costs several times as much as matching, so only the matches are ranked.
-  const matches = filterByWords([...customPieces, ...CATALOGUE], words.join(' '), getSearchText);
+  const matches = filterByWords([...customPieces, ...CATALOGUE], words.join(' '), getPieceText);
   // Reversed, so that the first word decides the order.
   return rankByWords<Piece>([...matches], words.reverse(), {
     keys: ['name', { key: 'synonyms', maxRanking: rankings.WORD_STARTS_WITH }],

@@ -9,7 +9,10 @@ export const SOURCE_OPTIONS = [
   { value: 'file', label: 'Use the file’s' },
 ] as const;
 
-interface ChoiceRowProps<Value extends string> extends ListRowProps {
+interface ChoiceRowProps<Value extends string> extends Pick<
+  ListRowProps,
+  'icon' | 'title' | 'subtitle'
+> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
