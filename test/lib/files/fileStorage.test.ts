@@ -31,12 +31,10 @@ describe('writeJsonFile', () => {
 describe('pickFile', () => {
   it('measures the file when the picker reports no size', async () => {
     const uri = seedFile('file:///cache/picked/1234', '"é"');
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri, name: 'backup.json', lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri, name: 'backup.json', lastModified: 0 }],
+    });
 
     const file = await fileStorage.pickFile();
 
