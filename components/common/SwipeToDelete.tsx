@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -11,6 +11,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface SwipeToDeleteProps {
+  /** A change closes the row, as when a list recycles it. That costs less than a new `key`. */
+  rowId: string;
   /** The accessible name of the revealed button. */
   label: string;
   onDelete(): void;
@@ -22,19 +24,23 @@ interface SwipeToDeleteProps {
 
 /** Reveals a Delete button on a swipe to the left. The screen must offer another way to delete. */
 export function SwipeToDelete({
+  rowId,
   label,
   onDelete,
   isRounded,
   children,
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
 
-  function renderAction(swipeable: SwipeableMethods): ReactNode {
-    function deleteRow(): void {
-      swipeable.reset();
-      onDelete();
-    }
+  useEffect(() => swipeableRef.current?.reset(), [rowId]);
 
+  function deleteRow(): void {
+    swipeableRef.current?.reset();
+    onDelete();
+  }
+
+  function renderAction(): ReactNode {
     // Screen readers use the row's own delete action, not a button that is out of view.
     return (
       <View aria-hidden style={isRounded && styles.detached}>
@@ -54,11 +60,12 @@ export function SwipeToDelete({
 
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       friction={1.5}
       overshootRight={false}
       // A larger offset leaves a swipe to the right to the navigator's back gesture.
       dragOffsetFromLeftEdge={40}
-      renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
+      renderRightActions={renderAction}
     >
       {children}
     </ReanimatedSwipeable>

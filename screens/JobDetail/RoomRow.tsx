@@ -51,7 +51,7 @@ export const RoomRow = memo(function RoomRow({
     <View style={styles.column}>
       <CardSegment isFirst={isFirst} isLast={isLast}>
         <SwipeToDelete
-          key={room.id}
+          rowId={room.id}
           label={`Delete ${room.name}`}
           onDelete={() => dispatch(deleteRoom(reference))}
         >

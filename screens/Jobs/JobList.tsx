@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,7 +29,7 @@ interface JobListProps {
   onOpen(jobId: string): void;
 }
 
-export function JobList({ query, onOpen }: JobListProps): ReactNode {
+export const JobList = memo(function JobList({ query, onOpen }: JobListProps): ReactNode {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const jobCount = useAppSelector(selectJobCount);
@@ -100,7 +100,7 @@ export function JobList({ query, onOpen }: JobListProps): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notices: { ...CONTENT_COLUMN, gap: SPACING.md, paddingBottom: SPACING.md },

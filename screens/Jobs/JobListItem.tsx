@@ -47,9 +47,8 @@ export const JobListItem = memo(function JobListItem({
           onDelete={() => onDelete({ jobId, title: 'Unreadable job' })}
         />
       )}
-      {/* The key closes an open swipe action when the list recycles this item for another job. */}
       {entry.status === 'ready' && (
-        <PricedJobCard key={jobId} summary={entry.summary} onOpen={onOpen} onDelete={onDelete} />
+        <PricedJobCard summary={entry.summary} onOpen={onOpen} onDelete={onDelete} />
       )}
     </View>
   );
@@ -72,7 +71,7 @@ function PricedJobCard({ summary, onOpen, onDelete }: PricedJobCardProps): React
   const requestDelete = (): void => onDelete({ jobId, title });
 
   return (
-    <SwipeToDelete isRounded label={`Delete ${title}`} onDelete={requestDelete}>
+    <SwipeToDelete rowId={jobId} isRounded label={`Delete ${title}`} onDelete={requestDelete}>
       <JobCard
         summary={summary}
         volumeM3={volumeM3}

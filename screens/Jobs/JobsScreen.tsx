@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
   const hasJobs = useAppSelector((state) => selectJobCount(state) > 0);
   const companyName = useAppSelector((state) => selectSettings(state).companyName);
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
 
   useFocusEffect(
     useCallback(() => {
@@ -70,7 +71,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
       </ScreenHeader>
       {hasJobs ? (
         <>
-          <JobList query={query} onOpen={showJob} />
+          <JobList query={deferredQuery} onOpen={showJob} />
           <View style={[styles.floatingArea, { bottom: insets.bottom + SPACING.lg }]}>
             <Button
               variant="accent"

@@ -70,7 +70,11 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <CardSegment isFirst={index === 0} isLast={isLast}>
-      <SwipeToDelete label={`Delete ${item.name}`} onDelete={() => runAction('delete')}>
+      <SwipeToDelete
+        rowId={itemId}
+        label={`Delete ${item.name}`}
+        onDelete={() => runAction('delete')}
+      >
         <View style={[styles.row, isSelected && styles.selectedRow]}>
           <View style={styles.line}>
             <Touchable
