@@ -55,6 +55,8 @@ interface InputBoxProps extends FieldProps, KeyboardProps {
 const BOX_HEIGHT = 56;
 /** The lines of the label and the value at the default text size. */
 const TEXT_HEIGHT = 32;
+/** The room above the first line of a multiline value, at the default text size. */
+const LABEL_HEIGHT = 24;
 
 const NEXT_KEY_PROPS = {
   returnKeyType: 'next',
@@ -97,7 +99,9 @@ export function InputBox({
           error={Boolean(error)}
           right={suffix && <TextInput.Affix text={suffix} textStyle={styles.suffix} />}
           style={[styles.input, heightStyle, isReadOnly && styles.readOnly]}
-          contentStyle={inputProps.multiline && styles.multiline}
+          contentStyle={
+            inputProps.multiline && [styles.multiline, { paddingTop: LABEL_HEIGHT * fontScale }]
+          }
           underlineStyle={styles.underline}
           textColor={colors.text}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
