@@ -1,9 +1,17 @@
-import type { ReactNode } from 'react';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CardSegment } from '@/components/common/CardSegment';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
-import { RowGroup } from '@/components/common/RowGroup';
+import { SPACING } from '@/components/theme';
 
-import { Sheet } from './Sheet';
+import { SheetFrame } from './SheetFrame';
+import { SheetTitle } from './SheetTitle';
+
+/** More rows than a tablet shows, so that the sheet opens at its final height. */
+const INITIAL_ROW_COUNT = 20;
 
 export interface Choice extends Pick<
   ListRowProps,
@@ -20,21 +28,40 @@ interface ChoiceSheetProps {
 
 /** A sheet of actions or options. Selecting one closes the sheet first. */
 export function ChoiceSheet({ title, choices, onClose }: ChoiceSheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  function renderChoice({ item, index }: ListRenderItemInfo<Choice>): ReactElement {
+    const { onSelect, ...rowProps } = item;
+
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === choices.length - 1}>
+        <ListRow
+          {...rowProps}
+          trailing={null}
+          onPress={() => {
+            onClose();
+            onSelect();
+          }}
+        />
+      </CardSegment>
+    );
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <RowGroup>
-        {choices.map(({ onSelect, ...rowProps }, index) => (
-          <ListRow
-            key={index}
-            {...rowProps}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              onSelect();
-            }}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
+    <SheetFrame onClose={onClose}>
+      <BottomSheetFlatList
+        data={choices}
+        renderItem={renderChoice}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        ListHeaderComponent={<SheetTitle title={title} onClose={onClose} />}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      />
+    </SheetFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg },
+  header: { marginBottom: SPACING.md },
+});

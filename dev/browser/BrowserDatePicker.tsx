@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { LIGHT_COLORS } from '@/data/palette';
+import { DARK_COLORS, useColors } from '@/components/theme';
 import { dateSchema } from '@/types/primitives';
 import type { DatePickerProps } from '@/types/services';
 
 export function BrowserDatePicker({ date, onSelect }: DatePickerProps): ReactElement {
+  const colors = useColors();
+
   return (
     <input
       type="date"
@@ -21,9 +23,10 @@ export function BrowserDatePicker({ date, onSelect }: DatePickerProps): ReactEle
         height: 56,
         padding: '0 16px',
         borderRadius: 12,
-        border: `1px solid ${LIGHT_COLORS.borderStrong}`,
-        background: LIGHT_COLORS.surface,
-        color: LIGHT_COLORS.text,
+        border: `1px solid ${colors.borderStrong}`,
+        background: colors.surface,
+        color: colors.text,
+        colorScheme: colors === DARK_COLORS ? 'dark' : 'light',
         font: '16px Montserrat_600SemiBold, sans-serif',
       }}
     />
